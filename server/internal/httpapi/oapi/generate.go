@@ -1,0 +1,3 @@
+package oapi
+
+//go:generate go run github.com/oapi-codegen/oapi-codegen/v2/cmd/oapi-codegen@v2.9.0 -config config.yaml ../../../api/openapi.yaml

@@ -1,0 +1,5 @@
+package jobs
+
+func (w *Worker) listTasks() []task {
+	return []task{}
+}

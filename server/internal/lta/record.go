@@ -2,7 +2,6 @@ package lta
 
 import (
 	"cmp"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"regexp"
@@ -68,8 +67,27 @@ func (v *recordValidator) skipRecord(err error) {
 	v.firstError = cmp.Or(v.firstError, err)
 }
 
-func (v *recordValidator) addLocation(content json.RawMessage) {
-	location, err := parseLocation(content)
+func (v *recordValidator) validateFile(file File) (Snapshot, error) {
+	takenAt, err := parseTime(file.LastUpdatedTime)
+	if err != nil {
+		return Snapshot{}, err
+	}
+	v.connectorIDs = map[string]bool{}
+	for _, location := range file.Locations {
+		v.addLocation(location)
+	}
+	switch {
+	case len(v.points) > 0:
+		return Snapshot{TakenAt: takenAt, Points: v.points, SkippedCount: v.skippedCount}, nil
+	case v.firstError != nil:
+		return Snapshot{}, fmt.Errorf("%w: no record is valid: %w", ErrInvalidFile, v.firstError)
+	default:
+		return Snapshot{}, fmt.Errorf("%w: evLocationsData has no connectors", ErrInvalidFile)
+	}
+}
+
+func (v *recordValidator) addLocation(location Location) {
+	location, err := normalizeLocation(location)
 	if err != nil {
 		v.skipRecord(err)
 		return
@@ -119,17 +137,7 @@ func (v *recordValidator) collectConnectors(plugTypes []PlugType) []ConnectorRec
 	return records
 }
 
-func parseLocation(content json.RawMessage) (Location, error) {
-	var decoded struct {
-		Location
-		// LTA's other endpoint uses this spelling, so the feed may adopt it.
-		CorrectedLongitude float64 `json:"longitude"`
-	}
-	if err := json.Unmarshal(content, &decoded); err != nil {
-		return Location{}, err
-	}
-	location := decoded.Location
-	location.Longitude = cmp.Or(location.Longitude, decoded.CorrectedLongitude)
+func normalizeLocation(location Location) (Location, error) {
 	location.Name = normalizeText(location.Name)
 	location.Address = normalizeText(location.Address)
 	location.PostalCode = strings.TrimSpace(location.PostalCode)

@@ -1,0 +1,96 @@
+package charger
+
+import (
+	"context"
+	"fmt"
+	"reflect"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/shopspring/decimal"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// upsertBatchSize keeps a statement below PostgreSQL's limit of 65,535 parameters.
+const upsertBatchSize = 500
+
+func loadState(ctx context.Context, tx *gorm.DB, takenAt time.Time) (state, error) {
+	chargers, err := gorm.G[Charger](tx).Find(ctx)
+	if err != nil {
+		return state{}, fmt.Errorf("load chargers: %w", err)
+	}
+	connectors, err := gorm.G[Connector](tx).Find(ctx)
+	if err != nil {
+		return state{}, fmt.Errorf("load connectors: %w", err)
+	}
+	stored := state{
+		takenAt:    takenAt,
+		chargers:   make(map[string]Charger, len(chargers)),
+		connectors: make(map[string]Connector, len(connectors)),
+	}
+	for _, charger := range chargers {
+		stored.chargers[charger.ID] = charger
+	}
+	for _, connector := range connectors {
+		stored.connectors[connector.ID] = connector
+	}
+	return stored, nil
+}
+
+// saveChanges writes only the rows that differ, because each update leaves a dead row version.
+func saveChanges(ctx context.Context, tx *gorm.DB, stored, next state) error {
+	tx = tx.WithContext(ctx)
+	if err := tx.Exec("INSERT INTO snapshots (taken_at) VALUES (?)", next.takenAt).Error; err != nil {
+		return fmt.Errorf("insert snapshot: %w", err)
+	}
+	var chargers []Charger
+	for id, charger := range next.chargers {
+		// The merge copies unchanged times from the stored row, so they are equal in representation too.
+		if !reflect.DeepEqual(charger, stored.chargers[id]) {
+			chargers = append(chargers, charger)
+		}
+	}
+	if err := upsertRows(tx, chargers); err != nil {
+		return fmt.Errorf("save chargers: %w", err)
+	}
+	var connectors []Connector
+	for id, connector := range next.connectors {
+		if !isConnectorEqual(connector, stored.connectors[id]) {
+			connectors = append(connectors, connector)
+		}
+	}
+	slices.SortFunc(connectors, func(a, b Connector) int { return strings.Compare(a.ChargerID, b.ChargerID) })
+	if err := upsertRows(tx, connectors); err != nil {
+		return fmt.Errorf("save connectors: %w", err)
+	}
+	return nil
+}
+
+func upsertRows[Row any](tx *gorm.DB, rows []Row) error {
+	return tx.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(rows, upsertBatchSize).Error
+}
+
+func isConnectorEqual(a, b Connector) bool {
+	if comparePrices(a.Price, b.Price) != 0 || comparePrices(a.LastKnownPrice, b.LastKnownPrice) != 0 {
+		return false
+	}
+	// Decimals hold pointers, so == cannot compare them. An unchanged StatusSince is the same pointer.
+	a.Price, a.LastKnownPrice = b.Price, b.LastKnownPrice
+	return a == b
+}
+
+// comparePrices orders rates by value, and a missing rate last.
+func comparePrices(a, b decimal.NullDecimal) int {
+	switch {
+	case a.Valid && b.Valid:
+		return a.Decimal.Cmp(b.Decimal)
+	case a.Valid:
+		return -1
+	case b.Valid:
+		return 1
+	default:
+		return 0
+	}
+}

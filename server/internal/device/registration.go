@@ -9,8 +9,8 @@ import (
 	"github.com/google/uuid"
 )
 
-// maxSecretLength is bcrypt's input limit.
-const maxSecretLength = 72
+// maxSecretBytes is bcrypt's input limit.
+const maxSecretBytes = 72
 
 // Registration is what an install sends to register or to renew its access token.
 type Registration struct {
@@ -21,29 +21,16 @@ type Registration struct {
 	Version   string
 }
 
-// Validate returns an error that names the first invalid field. It never includes the secret or the push token.
+// Validate checks what the schema in openapi.yaml cannot express. Its errors omit the secret and the push token.
 func (r Registration) Validate() error {
-	if r.InstallID == uuid.Nil {
-		return errors.New("installId must be a non-nil UUID")
+	switch {
+	case r.InstallID == uuid.Nil:
+		return errors.New("installId must not be the nil UUID")
+	case len(r.Secret) > maxSecretBytes:
+		return fmt.Errorf("secret must have at most %d bytes, got %d", maxSecretBytes, len(r.Secret))
+	case strings.ContainsFunc(r.PushToken+r.Version, unicode.IsControl):
+		return errors.New("pushToken and version must not contain control characters")
+	default:
+		return nil
 	}
-	if err := validateText("secret", r.Secret, 32, maxSecretLength); err != nil {
-		return err
-	}
-	if err := validateText("pushToken", r.PushToken, 16, 512); err != nil {
-		return err
-	}
-	if r.Platform != "ios" && r.Platform != "android" {
-		return fmt.Errorf("platform must be ios or android, got %q", r.Platform)
-	}
-	return validateText("version", r.Version, 1, 32)
-}
-
-func validateText(field, value string, minLength, maxLength int) error {
-	if len(value) < minLength || len(value) > maxLength {
-		return fmt.Errorf("%s must have %d to %d bytes, got %d", field, minLength, maxLength, len(value))
-	}
-	if strings.ContainsFunc(value, unicode.IsControl) {
-		return fmt.Errorf("%s must not contain control characters", field)
-	}
-	return nil
 }

@@ -20,13 +20,23 @@ const (
 	onSnapshotTimeout = 5 * time.Second
 )
 
+// HubDependencies holds what a Hub needs.
+type HubDependencies struct {
+	Redis          *redis.Client
+	RedisNamespace string
+	Clock          clockwork.Clock
+	Logger         *slog.Logger
+	MaxSocketCount int
+	// OnSnapshot runs before each snapshot announcement reaches the sockets,
+	// so that the replica can refresh the responses that its clients then request.
+	OnSnapshot func(context.Context)
+}
+
 // Hub holds one replica's sockets and forwards to them what any replica publishes.
 type Hub struct {
-	clock          clockwork.Clock
-	maxSocketCount int
-	onSnapshot     func(context.Context)
-	subscription   *redis.PubSub
-	goroutines     sync.WaitGroup
+	HubDependencies
+	subscription *redis.PubSub
+	goroutines   sync.WaitGroup
 
 	mutex              sync.Mutex
 	isClosed           bool
@@ -34,23 +44,17 @@ type Hub struct {
 	socketsByPushToken map[string][]*socket
 }
 
-// StartHub subscribes to the namespace's channel and forwards its messages until Close. If Redis is unreachable,
-// the hub subscribes when it returns. onSnapshot runs before each snapshot announcement reaches the sockets,
-// so that the replica can refresh the responses that its clients then request.
-func StartHub(
-	ctx context.Context, client *redis.Client, namespace string, clock clockwork.Clock,
-	maxSocketCount int, onSnapshot func(context.Context),
-) *Hub {
+// StartHub subscribes to the namespace's channel and forwards its messages until Close.
+// If Redis is unreachable, the hub subscribes when it returns.
+func StartHub(ctx context.Context, dependencies HubDependencies) *Hub {
 	hub := &Hub{
-		clock:              clock,
-		maxSocketCount:     maxSocketCount,
-		onSnapshot:         onSnapshot,
-		subscription:       client.Subscribe(ctx, getChannelName(namespace)),
+		HubDependencies:    dependencies,
+		subscription:       dependencies.Redis.Subscribe(ctx, getChannelName(dependencies.RedisNamespace)),
 		sockets:            map[*socket]struct{}{},
 		socketsByPushToken: map[string][]*socket{},
 	}
 	if _, err := hub.subscription.ReceiveTimeout(ctx, subscribeTimeout); err != nil {
-		slog.WarnContext(ctx, "subscribe to the push channel", "error", err)
+		hub.Logger.Warn("push channel subscription failed", "error", err)
 	}
 	events := hub.subscription.ChannelWithSubscriptions()
 	hub.goroutines.Go(func() { hub.dispatchEvents(ctx, events) })
@@ -86,8 +90,8 @@ func (h *Hub) checkCapacityLocked() error {
 	if h.isClosed {
 		return errors.New("the server is shutting down")
 	}
-	if len(h.sockets) >= h.maxSocketCount {
-		return fmt.Errorf("the limit of %d open sockets is reached", h.maxSocketCount)
+	if len(h.sockets) >= h.MaxSocketCount {
+		return fmt.Errorf("the limit of %d open sockets is reached", h.MaxSocketCount)
 	}
 	return nil
 }
@@ -108,11 +112,11 @@ func (h *Hub) dispatchEvents(ctx context.Context, events <-chan any) {
 func (h *Hub) dispatchPayload(ctx context.Context, payload string) {
 	var content envelope
 	if err := json.Unmarshal([]byte(payload), &content); err != nil {
-		slog.ErrorContext(ctx, "decode a push channel message", "error", err)
+		h.Logger.Error("push channel message is invalid", "error", err)
 		return
 	}
 	if content.Message.Type == typeSnapshot {
-		// In its own goroutine, so that onSnapshot does not delay notifications.
+		// In its own goroutine, so that OnSnapshot does not delay notifications.
 		h.goroutines.Go(func() { h.broadcastSnapshot(ctx, &content.Message) })
 		return
 	}
@@ -126,7 +130,7 @@ func (h *Hub) dispatchPayload(ctx context.Context, payload string) {
 func (h *Hub) broadcastSnapshot(ctx context.Context, message *serverMessage) {
 	ctx, cancel := context.WithTimeout(ctx, onSnapshotTimeout)
 	defer cancel()
-	h.onSnapshot(ctx)
+	h.OnSnapshot(ctx)
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	for recipient := range h.sockets {

@@ -3,7 +3,6 @@ package push
 import (
 	"context"
 	"errors"
-	"log/slog"
 	"sync/atomic"
 	"time"
 
@@ -92,7 +91,7 @@ func (s *socket) readMessages() (closeCode int) {
 
 // writeMessages writes until the socket has to close, and returns the close code.
 func (h *Hub) writeMessages(ctx context.Context, s *socket, authenticate Authenticator) (closeCode int) {
-	ticker := h.clock.NewTicker(pingInterval)
+	ticker := h.Clock.NewTicker(pingInterval)
 	defer ticker.Stop()
 	for {
 		var err error
@@ -119,7 +118,7 @@ func (h *Hub) authenticateSocket(ctx context.Context, s *socket, accessToken str
 	pending, err := h.bindRecipient(ctx, s, accessToken, authenticate)
 	if err != nil {
 		if !errors.Is(err, ErrUnauthorized) {
-			slog.ErrorContext(ctx, "authenticate a socket", "error", err)
+			h.Logger.Error("socket authentication failed", "error", err)
 		}
 		return err
 	}

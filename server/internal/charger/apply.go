@@ -27,11 +27,14 @@ func ApplySnapshot(ctx context.Context, tx *gorm.DB, snapshot lta.Snapshot) (Sna
 		return SnapshotTransition{}, fmt.Errorf("%w: %s is not after %s",
 			ErrNotNewer, lta.FormatTime(snapshot.TakenAt), lta.FormatTime(previousTakenAt))
 	}
+	// The text is formatted while the database is read, since the two take about as long.
+	observations := make(chan []observation, 1)
+	go func() { observations <- buildObservations(snapshot.Points) }()
 	stored, err := loadState(ctx, tx, previousTakenAt)
 	if err != nil {
 		return SnapshotTransition{}, err
 	}
-	next := mergeSnapshot(stored, snapshot)
+	next := mergeSnapshot(stored, <-observations, snapshot.TakenAt)
 	numberNewChargers(next)
 	if err := saveChanges(ctx, tx, stored, next); err != nil {
 		return SnapshotTransition{}, err
@@ -59,33 +62,34 @@ func numberNewChargers(next state) {
 }
 
 func buildTransition(stored, next state) SnapshotTransition {
-	previousConnectors := groupListedConnectors(slices.Collect(maps.Values(stored.connectors)))
-	nextConnectors := groupListedConnectors(slices.Collect(maps.Values(next.connectors)))
 	result := SnapshotTransition{TakenAt: next.takenAt, PreviousTakenAt: stored.takenAt}
-	for _, id := range slices.Sorted(maps.Keys(next.chargers)) {
-		charger, connectors := next.chargers[id], nextConnectors[id]
-		if charger.RemovedAt != nil {
+	transitions := make(map[string]*Transition, len(next.chargers))
+	for id, charger := range next.chargers {
+		transitions[id] = &Transition{ID: id, Number: charger.Number, Name: charger.Name}
+	}
+	for _, id := range slices.Sorted(maps.Keys(next.connectors)) {
+		connector := next.connectors[id]
+		previous, isKnown := stored.connectors[id]
+		if isKnown {
+			transitions[previous.ChargerID].PreviousStatus.addConnector(previous)
+		}
+		if !connector.IsListed {
 			continue
 		}
-		transition := Transition{
-			ID:             id,
-			Number:         charger.Number,
-			Name:           charger.Name,
-			Status:         countStatuses(connectors),
-			PreviousStatus: countStatuses(previousConnectors[id]),
+		transition := transitions[connector.ChargerID]
+		transition.Status.addConnector(connector)
+		transition.Connectors = append(transition.Connectors, ConnectorTransition{
+			Current:        connector.Current,
+			Status:         connector.Status,
+			PreviousStatus: cmp.Or(previous.Status, StatusUnknown),
+			Price:          connector.Price,
+			LastKnownPrice: previous.LastKnownPrice,
+		})
+	}
+	for _, id := range slices.Sorted(maps.Keys(transitions)) {
+		if next.chargers[id].RemovedAt == nil {
+			result.Chargers = append(result.Chargers, *transitions[id])
 		}
-		slices.SortFunc(connectors, func(a, b Connector) int { return cmp.Compare(a.ID, b.ID) })
-		for _, connector := range connectors {
-			previous := stored.connectors[connector.ID]
-			transition.Connectors = append(transition.Connectors, ConnectorTransition{
-				Current:        connector.Current,
-				Status:         connector.Status,
-				PreviousStatus: cmp.Or(previous.Status, StatusUnknown),
-				Price:          connector.Price,
-				LastKnownPrice: previous.LastKnownPrice,
-			})
-		}
-		result.Chargers = append(result.Chargers, transition)
 	}
 	return result
 }

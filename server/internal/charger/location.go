@@ -31,6 +31,9 @@ func (c *Charger) updateLocation(observed observation, takenAt time.Time) {
 		c.Location, c.District, c.Region = observed.location, area.Name, area.Region
 		c.IsLocationConfirmed = isUnderOwnName
 		c.PendingLocation = nil
+	case c.IsLocationConfirmed && observed.name == c.Name && !isUnderOwnName && !isSameSite(observed.location, c.Location):
+		// This is another site with the same postal code, however long it is published.
+		c.PendingLocation = nil
 	case !isPending:
 		c.PendingLocation = &PendingLocation{Location: observed.location, Since: takenAt}
 	}

@@ -5,8 +5,6 @@ import (
 	"slices"
 	"strings"
 	"time"
-
-	"kosong/internal/lta"
 )
 
 const (
@@ -24,15 +22,13 @@ type state struct {
 }
 
 // mergeSnapshot returns the state that follows stored, which it leaves unmodified.
-func mergeSnapshot(stored state, snapshot lta.Snapshot) state {
-	takenAt := snapshot.TakenAt
+func mergeSnapshot(stored state, observations []observation, takenAt time.Time) state {
 	hasGap := takenAt.Sub(stored.takenAt) > MaxSnapshotAge
 	next := state{
 		takenAt:    takenAt,
 		chargers:   make(map[string]Charger, len(stored.chargers)),
 		connectors: make(map[string]Connector, len(stored.connectors)),
 	}
-	observations := buildObservations(snapshot.Points)
 	for index, id := range assignIDs(stored, observations) {
 		charger, isKnown := stored.chargers[id]
 		if !isKnown {

@@ -74,34 +74,3 @@ type Connector struct {
 	// IsListed is false once the feed lists the charger without this connector.
 	IsListed bool
 }
-
-func countStatuses(connectors []Connector) LiveStatus {
-	var status LiveStatus
-	for _, connector := range connectors {
-		if connector.Status == StatusUnknown {
-			continue
-		}
-		freeCount := 0
-		if connector.Status == StatusAvailable {
-			freeCount = 1
-		}
-		status.Free += freeCount
-		status.Total++
-		if connector.Current == CurrentDC {
-			status.DCFree += freeCount
-			status.DCTotal++
-		}
-	}
-	return status
-}
-
-// groupListedConnectors returns the listed connectors by charger id, in their given order.
-func groupListedConnectors(connectors []Connector) map[string][]Connector {
-	groups := map[string][]Connector{}
-	for _, connector := range connectors {
-		if connector.IsListed {
-			groups[connector.ChargerID] = append(groups[connector.ChargerID], connector)
-		}
-	}
-	return groups
-}

@@ -62,11 +62,16 @@ func ListChargers(ctx context.Context, db *gorm.DB) (List, error) {
 		if err != nil {
 			return fmt.Errorf("list chargers: %w", err)
 		}
-		connectors, err := gorm.G[Connector](tx).Find(ctx)
+		connectors, err := loadConnectors(ctx, tx)
 		if err != nil {
-			return fmt.Errorf("list connectors: %w", err)
+			return err
 		}
-		connectorsByCharger := groupListedConnectors(connectors)
+		connectorsByCharger := make(map[string][]Connector, len(chargers))
+		for _, connector := range connectors {
+			if connector.IsListed {
+				connectorsByCharger[connector.ChargerID] = append(connectorsByCharger[connector.ChargerID], connector)
+			}
+		}
 		for _, charger := range chargers {
 			list.Chargers = append(list.Chargers, buildSummary(charger, connectorsByCharger[charger.ID]))
 		}

@@ -51,3 +51,19 @@ func (s LiveStatus) GetCounts(current Current) Counts {
 		return Counts{Free: s.Free, Total: s.Total}
 	}
 }
+
+func (s *LiveStatus) addConnector(connector Connector) {
+	if connector.Status == StatusUnknown {
+		return
+	}
+	freeCount := 0
+	if connector.Status == StatusAvailable {
+		freeCount = 1
+	}
+	s.Free += freeCount
+	s.Total++
+	if connector.Current == CurrentDC {
+		s.DCFree += freeCount
+		s.DCTotal++
+	}
+}

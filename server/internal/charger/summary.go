@@ -28,7 +28,10 @@ type ConnectorGroup struct {
 }
 
 func buildSummary(charger Charger, connectors []Connector) Summary {
-	summary := Summary{Charger: charger, LiveStatus: countStatuses(connectors), ConnectorGroups: groupConnectors(connectors)}
+	summary := Summary{Charger: charger, ConnectorGroups: groupConnectors(connectors)}
+	for _, connector := range connectors {
+		summary.LiveStatus.addConnector(connector)
+	}
 	for _, group := range summary.ConnectorGroups {
 		minPrice := &summary.MinACPrice
 		if group.Current == CurrentDC {

@@ -9,8 +9,12 @@ import (
 
 	"gorm.io/gorm"
 
+	"kosong/internal/alert"
 	"kosong/internal/charger"
 	"kosong/internal/lta"
+	"kosong/internal/pattern"
+	"kosong/internal/price"
+	"kosong/internal/sample"
 )
 
 const (
@@ -30,19 +34,39 @@ var (
 // ApplySnapshot stores snapshot with its derived data and queues its alerts. After any error,
 // including ErrNotNewer and ErrFutureDated, nothing has changed.
 func ApplySnapshot(ctx context.Context, db *gorm.DB, snapshot lta.Snapshot, now time.Time) error {
-	return ApplyRecordedSnapshot(ctx, db, snapshot, now)
+	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		transition, announcements, err := recordSnapshot(ctx, tx, snapshot, now)
+		if err != nil {
+			return err
+		}
+		_, err = alert.EvaluateSnapshot(ctx, tx, transition, announcements, now)
+		return err
+	})
 }
 
 // ApplyRecordedSnapshot is ApplySnapshot without alerts.
 func ApplyRecordedSnapshot(ctx context.Context, db *gorm.DB, snapshot lta.Snapshot, now time.Time) error {
-	if snapshot.TakenAt.Sub(now) > maxClockSkew {
-		return fmt.Errorf("%w: %s is after %s", ErrFutureDated, lta.FormatTime(snapshot.TakenAt), lta.FormatTime(now))
-	}
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Exec("SELECT pg_advisory_xact_lock(?)", advisoryLockKey).Error; err != nil {
-			return fmt.Errorf("acquire snapshot lock: %w", err)
-		}
-		_, err := charger.ApplySnapshot(ctx, tx, snapshot)
+		_, _, err := recordSnapshot(ctx, tx, snapshot, now)
 		return err
 	})
+}
+
+func recordSnapshot(
+	ctx context.Context, tx *gorm.DB, snapshot lta.Snapshot, now time.Time,
+) (transition charger.SnapshotTransition, announcements []price.Announcement, err error) {
+	if snapshot.TakenAt.Sub(now) > maxClockSkew {
+		return transition, nil, fmt.Errorf("%w: %s is after %s", ErrFutureDated, lta.FormatTime(snapshot.TakenAt), lta.FormatTime(now))
+	}
+	if err := tx.Exec("SELECT pg_advisory_xact_lock(?)", advisoryLockKey).Error; err != nil {
+		return transition, nil, fmt.Errorf("acquire snapshot lock: %w", err)
+	}
+	if transition, err = charger.ApplySnapshot(ctx, tx, snapshot); err != nil {
+		return transition, nil, err
+	}
+	if err := pattern.RecordSamples(ctx, tx, sample.NewSet(transition)); err != nil {
+		return transition, nil, err
+	}
+	announcements, err = price.RecordChanges(ctx, tx, transition)
+	return transition, announcements, err
 }

@@ -185,6 +185,9 @@ func parseRate(price, priceType string) decimal.NullDecimal {
 
 // normalizeText also removes NUL, which PostgreSQL rejects in text.
 func normalizeText(text string) string {
+	if !strings.Contains(text, "  ") && !strings.ContainsFunc(text, func(character rune) bool { return character < ' ' || character > '~' }) {
+		return strings.TrimSpace(text)
+	}
 	isSeparator := func(character rune) bool { return unicode.IsSpace(character) || unicode.IsControl(character) }
 	return strings.Join(strings.FieldsFunc(text, isSeparator), " ")
 }

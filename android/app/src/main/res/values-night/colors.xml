@@ -1,0 +1,3 @@
+<resources>
+    <color name="window_background">#070D22</color>
+</resources>

@@ -1,0 +1,12 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 12 and later. An include rule excludes every other file. -->
+<data-extraction-rules>
+    <cloud-backup>
+        <include domain="file" path="mmkv/favourites" />
+        <include domain="file" path="mmkv/favourites.crc" />
+    </cloud-backup>
+    <device-transfer>
+        <include domain="file" path="mmkv/favourites" />
+        <include domain="file" path="mmkv/favourites.crc" />
+    </device-transfer>
+</data-extraction-rules>

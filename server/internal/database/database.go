@@ -3,6 +3,7 @@ package database
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/pressly/goose/v3"
@@ -42,20 +43,44 @@ func Close(db *gorm.DB) error {
 
 // Migrate applies the pending migrations. Concurrent calls wait for each other.
 func Migrate(ctx context.Context, db *gorm.DB) error {
-	pool, err := db.DB()
+	provider, err := newMigrationProvider(db)
 	if err != nil {
-		return fmt.Errorf("get connection pool: %w", err)
-	}
-	locker, err := lock.NewPostgresSessionLocker()
-	if err != nil {
-		return fmt.Errorf("create migration lock: %w", err)
-	}
-	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files, goose.WithSessionLocker(locker))
-	if err != nil {
-		return fmt.Errorf("load migrations: %w", err)
+		return err
 	}
 	if _, err := provider.Up(ctx); err != nil {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
 	return nil
+}
+
+// CheckSchema returns an error if a migration is pending.
+func CheckSchema(ctx context.Context, db *gorm.DB) error {
+	provider, err := newMigrationProvider(db)
+	if err != nil {
+		return err
+	}
+	hasPending, err := provider.HasPending(ctx)
+	if err != nil {
+		return fmt.Errorf("list pending migrations: %w", err)
+	}
+	if hasPending {
+		return errors.New("the database has pending migrations; run `kosong migrate`")
+	}
+	return nil
+}
+
+func newMigrationProvider(db *gorm.DB) (*goose.Provider, error) {
+	pool, err := db.DB()
+	if err != nil {
+		return nil, fmt.Errorf("get connection pool: %w", err)
+	}
+	locker, err := lock.NewPostgresSessionLocker()
+	if err != nil {
+		return nil, fmt.Errorf("create migration lock: %w", err)
+	}
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files, goose.WithSessionLocker(locker))
+	if err != nil {
+		return nil, fmt.Errorf("load migrations: %w", err)
+	}
+	return provider, nil
 }

@@ -6,6 +6,7 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 
+	"kosong/internal/charger"
 	"kosong/internal/database"
 	"kosong/internal/httpapi/oapi"
 )
@@ -41,6 +42,9 @@ func classifyError(err error) *responseError {
 	}
 	if fiberError, isFiberError := errors.AsType[*fiber.Error](err); isFiberError {
 		return convertFiberError(fiberError)
+	}
+	if errors.Is(err, charger.ErrNoSnapshot) {
+		return newError(fiber.StatusServiceUnavailable, oapi.ErrorCodeUnavailable, "no snapshot has been accepted yet; retry later")
 	}
 	if database.IsUnavailable(err) {
 		return newError(fiber.StatusServiceUnavailable, oapi.ErrorCodeUnavailable, "the database is unavailable; retry later")

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"crypto/rand"
 	"log/slog"
 	"testing"
 	"time"
@@ -11,7 +12,10 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"kosong/internal/device"
+	"kosong/internal/digest"
 	"kosong/internal/httpapi/oapi"
+	"kosong/internal/metrics"
 	"kosong/internal/sgtime"
 	"kosong/internal/testenv"
 )
@@ -31,10 +35,17 @@ type testAPI struct {
 func startAPI(t *testing.T, configure ...func(*Dependencies)) *testAPI {
 	t.Helper()
 	clock := clockwork.NewFakeClockAt(testStartTime)
+	db := testenv.OpenDatabase(t)
+	logger := slog.New(slog.NewTextHandler(t.Output(), nil))
+	snapshots := NewSnapshotCache(db, clock, logger)
 	dependencies := Dependencies{
-		DB:     testenv.OpenDatabase(t),
-		Clock:  clock,
-		Logger: slog.New(slog.NewTextHandler(t.Output(), nil)),
+		DB:        db,
+		Clock:     clock,
+		Logger:    logger,
+		Metrics:   metrics.New(),
+		Snapshots: snapshots,
+		Tokens:    device.NewTokenIssuer(rand.Text(), clock),
+		Digests:   digest.NewService(db, clock, nil, ""),
 	}
 	for _, apply := range configure {
 		apply(&dependencies)

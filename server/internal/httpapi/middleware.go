@@ -13,11 +13,24 @@ import (
 const requestTimeout = 8 * time.Second
 
 func (s *Server) useMiddleware() {
+	s.router.Use(s.measureRequest)
 	s.router.Use(recover.New(recover.Config{EnableStackTrace: true, StackTraceHandler: s.logPanic}))
 	if s.Middleware != nil {
 		s.router.Use(s.Middleware)
 	}
 	s.router.Use(prepareRequest)
+	s.useRateLimits()
+}
+
+// measureRequest sends the handler's error itself, because Fiber would set the status only after it returns.
+func (s *Server) measureRequest(c *fiber.Ctx) error {
+	startedAt := s.Clock.Now()
+	err := c.Next()
+	if err != nil {
+		err = s.sendError(c, err)
+	}
+	s.Metrics.ObserveRequest(c.Method(), c.Route().Path, c.Response().StatusCode(), s.Clock.Since(startedAt))
+	return err
 }
 
 // prepareRequest sets the deadline of c.UserContext(), and forbids caching unless the handler allows it.

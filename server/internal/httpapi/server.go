@@ -14,7 +14,11 @@ import (
 	"gorm.io/gorm"
 
 	"kosong/api"
+	"kosong/internal/device"
+	"kosong/internal/digest"
 	"kosong/internal/httpapi/oapi"
+	"kosong/internal/metrics"
+	"kosong/internal/push"
 )
 
 const (
@@ -27,9 +31,14 @@ const (
 
 // Dependencies holds what the handlers need.
 type Dependencies struct {
-	DB     *gorm.DB
-	Clock  clockwork.Clock
-	Logger *slog.Logger
+	DB        *gorm.DB
+	Clock     clockwork.Clock
+	Logger    *slog.Logger
+	Metrics   *metrics.Metrics
+	Snapshots *SnapshotCache
+	Tokens    *device.TokenIssuer
+	Hub       *push.Hub
+	Digests   *digest.Service
 	// TrustedProxies are the only peers whose X-Forwarded-For header is read.
 	TrustedProxies []netip.Prefix
 	// Middleware, if not nil, runs before every route.

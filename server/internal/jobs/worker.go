@@ -9,6 +9,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"sync/atomic"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -16,14 +17,17 @@ import (
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
-	"kosong/internal/sgtime"
+	"kosong/internal/archive"
+	"kosong/internal/lta"
+	"kosong/internal/metrics"
 )
 
 const (
 	concurrency = 4
 	// asynq's default of 1 s would delay every alert by as much.
 	taskCheckInterval = 100 * time.Millisecond
-	// Replicas enqueue a scheduled task at the same moment; the copies within this period are dropped.
+	retryDelay        = time.Second
+	// While a scheduled task is queued or running, for at most this long, no replica schedules another.
 	scheduleUniquenessTTL = time.Minute
 	shutdownTimeout       = 20 * time.Second
 )
@@ -31,25 +35,16 @@ const (
 // Dependencies holds what the tasks need.
 type Dependencies struct {
 	DB    *gorm.DB
-	Redis redis.UniversalClient
-	// RedisNamespace prefixes the queue name.
+	Redis *redis.Client
+	// RedisNamespace prefixes the names of the queue and the announcement channel.
 	RedisNamespace string
 	Clock          clockwork.Clock
 	Logger         *slog.Logger
-}
-
-// task describes one kind of background work.
-type task struct {
-	name string
-	// schedule is a cron expression in Singapore time.
-	schedule          string
-	runsAtStartup     bool
-	runsAfterSnapshot bool
-	timeout           time.Duration
-	// A run that returns an error is repeated up to maxRetryCount times, retryDelay apart.
-	maxRetryCount int
-	retryDelay    time.Duration
-	run           func(ctx context.Context) error
+	Metrics        *metrics.Metrics
+	Feed           *lta.Client
+	// Archive is nil when feed files are not archived.
+	Archive *archive.Archive
+	Alerts  AlertTasks
 }
 
 // Worker runs the tasks.
@@ -58,6 +53,8 @@ type Worker struct {
 	queueName string
 	client    *asynq.Client
 	tasks     map[string]task
+	// skippedSlotUnix is the start of the last slot whose poll failed on this worker.
+	skippedSlotUnix atomic.Int64
 }
 
 // NewWorker returns a worker that has not started.
@@ -96,21 +93,19 @@ func (w *Worker) Run(ctx context.Context) error {
 
 func (w *Worker) newQueueServer() *asynq.Server {
 	return asynq.NewServerFromRedisClient(w.Redis, asynq.Config{
-		Concurrency:       concurrency,
-		Queues:            map[string]int{w.queueName: 1},
-		TaskCheckInterval: taskCheckInterval,
-		ShutdownTimeout:   shutdownTimeout,
-		Logger:            asynqLogger{w.Logger},
-		LogLevel:          asynq.WarnLevel,
-		RetryDelayFunc: func(_ int, _ error, queued *asynq.Task) time.Duration {
-			return w.tasks[queued.Type()].retryDelay
-		},
+		Concurrency:              concurrency,
+		Queues:                   map[string]int{w.queueName: 1},
+		TaskCheckInterval:        taskCheckInterval,
+		ShutdownTimeout:          shutdownTimeout,
+		Logger:                   asynqLogger{w.Logger},
+		LogLevel:                 asynq.WarnLevel,
+		DelayedTaskCheckInterval: retryDelay,
+		RetryDelayFunc:           func(int, error, *asynq.Task) time.Duration { return retryDelay },
 	})
 }
 
 func (w *Worker) startScheduler() (*asynq.Scheduler, error) {
 	scheduler := asynq.NewSchedulerFromRedisClient(w.Redis, &asynq.SchedulerOpts{
-		Location: sgtime.Location,
 		Logger:   asynqLogger{w.Logger},
 		LogLevel: asynq.FatalLevel,
 		PostEnqueueFunc: func(_ *asynq.TaskInfo, err error) {
@@ -120,8 +115,9 @@ func (w *Worker) startScheduler() (*asynq.Scheduler, error) {
 		},
 	})
 	for _, task := range w.tasks {
-		if _, err := scheduler.Register(task.schedule, w.newQueueTask(task), asynq.Unique(scheduleUniquenessTTL)); err != nil {
-			return nil, fmt.Errorf("schedule task %s at %q: %w", task.name, task.schedule, err)
+		schedule := "@every " + task.interval.String()
+		if _, err := scheduler.Register(schedule, w.newQueueTask(task), asynq.Unique(scheduleUniquenessTTL)); err != nil {
+			return nil, fmt.Errorf("schedule task %s at %q: %w", task.name, schedule, err)
 		}
 	}
 	if err := scheduler.Start(); err != nil {

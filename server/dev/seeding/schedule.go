@@ -1,0 +1,52 @@
+package seeding
+
+import (
+	"slices"
+	"time"
+
+	"kosong/internal/charger"
+	"kosong/internal/pattern"
+	"kosong/internal/sgtime"
+)
+
+const bucketLength = 30 * time.Minute
+
+// A snapshot costs far more than a sample set, so snapshots are dense only where the app shows their detail.
+var snapshotTiers = []struct{ age, interval time.Duration }{
+	// The Network tab's 30 days of new chargers and price changes, and one snapshot before them.
+	{age: 33 * 24 * time.Hour, interval: 67 * time.Hour},
+	// The longest interval that is not a gap, so that connectors have a time in their status.
+	{age: 3 * time.Hour, interval: charger.MaxSnapshotAge},
+	{age: 30 * time.Minute, interval: 5 * time.Minute},
+}
+
+// listSnapshotTimes returns the times in (after, now) that get a snapshot, oldest first.
+func listSnapshotTimes(after, now time.Time) []time.Time {
+	var times []time.Time
+	for _, tier := range snapshotTiers {
+		for at := now.Add(-tier.age).Truncate(tier.interval); at.Before(now); at = at.Add(tier.interval) {
+			if at.After(after) {
+				times = append(times, at)
+			}
+		}
+	}
+	slices.SortFunc(times, time.Time.Compare)
+	return slices.CompactFunc(times, time.Time.Equal)
+}
+
+// listSampleTimes returns the midpoint of each bucket before now that has none of storedTimes. They are grouped by
+// weekday, because recording a group then writes the sums of each bucket once.
+func listSampleTimes(storedTimes []time.Time, now time.Time) [][]time.Time {
+	sampledBuckets := map[int64]bool{}
+	for _, storedTime := range storedTimes {
+		sampledBuckets[storedTime.Truncate(bucketLength).Unix()] = true
+	}
+	groups := make([][]time.Time, pattern.WeekdayCount)
+	for bucket := now.Add(-pattern.Window).Truncate(bucketLength).Add(bucketLength); bucket.Add(bucketLength).Before(now); bucket = bucket.Add(bucketLength) {
+		if !sampledBuckets[bucket.Unix()] {
+			weekday := bucket.In(sgtime.Location).Weekday()
+			groups[weekday] = append(groups[weekday], bucket.Add(bucketLength/2))
+		}
+	}
+	return slices.DeleteFunc(groups, func(group []time.Time) bool { return len(group) == 0 })
+}

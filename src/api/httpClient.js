@@ -1,0 +1,8 @@
+import axios from 'axios';
+import { SECOND_MS } from '../config/constants';
+
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+
+export function createHttpClient(apiUrl) {
+  return axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+}

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { formatPrice } from '../../utils/format';
+import { Caption, ThemedText } from '../common/ThemedText';
+
+/** `price` is null where no rate is published. `current`, if given, says whose rate it is. */
+export function RateLabel({ price, current }) {
+  if (price === null) {
+    return <Caption>rate n/a</Caption>;
+  }
+  return (
+    <View style={styles.rate}>
+      <ThemedText variant="titleLarge" style={styles.price}>
+        {formatPrice(price)}
+      </ThemedText>
+      <Caption style={styles.unit}>{current ? `${current} per kWh` : 'per kWh'}</Caption>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rate: { alignItems: 'flex-end' },
+  price: { fontSize: 16 },
+  unit: { fontSize: 12, lineHeight: 16 },
+});

@@ -1,0 +1,29 @@
+import { describeError } from '../../api/errors';
+import { useFreshness } from '../../hooks/useFreshness';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { Notice } from './Notice';
+
+/** The offline banner, retry row or stale warning above cached content, when one applies. */
+export function QueryNotice({ query, takenAt, style }) {
+  const isOffline = useIsOffline(query);
+  const { time, staleTime } = useFreshness(takenAt);
+  const noticeProps = {
+    style,
+    action: { label: query.isFetching ? 'Trying…' : 'Retry', onPress: () => query.refetch() },
+  };
+  if (!query.data) {
+    return null;
+  }
+  if (isOffline) {
+    return <Notice icon="wifi-off" message={`Offline, updated ${time}`} {...noticeProps} />;
+  }
+  if (query.error) {
+    const message = `${describeError(query.error)} Updated ${time}.`;
+    return <Notice icon="alert-circle-outline" tone="full" message={message} {...noticeProps} />;
+  }
+  if (staleTime && !query.isFetching) {
+    const message = `Live status is stale. Nothing new since ${staleTime}.`;
+    return <Notice icon="clock-alert-outline" message={message} style={style} />;
+  }
+  return null;
+}

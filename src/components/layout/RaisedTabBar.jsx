@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { FONT_FAMILY } from '../../config/theme';
+import { Glyph } from '../common/Glyph';
+import { ThemedText } from '../common/ThemedText';
+import { Touchable } from '../common/Touchable';
+
+const CORNER_RADIUS = 20;
+const INDICATOR_SIZE = 56;
+const SPRING = { duration: 280, dampingRatio: 0.85 };
+
+function RaisedIndicator({ icon, centerX }) {
+  const { colors } = useTheme();
+  const slideStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateX: withSpring(centerX - INDICATOR_SIZE / 2, SPRING) }] }),
+    [centerX],
+  );
+  const colorStyle = { backgroundColor: colors.primary, borderColor: colors.surfaceVariant };
+  return (
+    <Animated.View style={[styles.indicator, colorStyle, slideStyle]}>
+      <Glyph name={icon} color={colors.onPrimary} size={24} />
+    </Animated.View>
+  );
+}
+
+/** React Navigation's `tabBar`. Each screen's options give its `iconName`. */
+export function RaisedTabBar({ state, descriptors, navigation, insets }) {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const getIconName = route => descriptors[route.key].options.iconName;
+
+  function selectTab(route) {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View
+      role="tablist"
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={[
+        styles.bar,
+        { backgroundColor: colors.surfaceVariant, paddingBottom: Math.max(insets.bottom - 8, 4) },
+      ]}
+    >
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => selectTab(route)}
+            style={styles.tab}
+          >
+            <Glyph name={getIconName(route)} color={colors.onSurfaceVariant} size={24} />
+            <ThemedText
+              variant="labelSmall"
+              color={isSelected ? 'primary' : 'onSurfaceVariant'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+              style={!isSelected && styles.unselectedLabel}
+            >
+              {route.name}
+            </ThemedText>
+          </Touchable>
+        );
+      })}
+      {width > 0 && (
+        <RaisedIndicator
+          icon={getIconName(state.routes[state.index])}
+          centerX={((state.index + 0.5) * width) / state.routes.length}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    // The screen shows behind the rounded corners.
+    marginTop: -CORNER_RADIUS,
+    borderTopLeftRadius: CORNER_RADIUS,
+    borderTopRightRadius: CORNER_RADIUS,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 4, paddingTop: 12, paddingBottom: 6 },
+  unselectedLabel: { fontFamily: FONT_FAMILY.semiBold },
+  indicator: {
+    position: 'absolute',
+    top: -16,
+    left: 0,
+    width: INDICATOR_SIZE,
+    height: INDICATOR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 4,
+    borderRadius: INDICATOR_SIZE / 2,
+    pointerEvents: 'none',
+  },
+});

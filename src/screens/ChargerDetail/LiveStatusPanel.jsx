@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { ThemedText } from '../../components/common/ThemedText';
+import { RADIUS } from '../../config/theme';
+import { useFreshness } from '../../hooks/useFreshness';
+import { getAvailability } from '../../utils/charger';
+import { formatQuantity, joinDetails } from '../../utils/format';
+
+const MAX_PIP_COUNT = 12;
+
+/** One pip a connector, or the same proportion over MAX_PIP_COUNT pips at a large site. */
+function ConnectorPips({ counts: { free, total }, isStale }) {
+  const { colors } = useTheme();
+  const pipCount = Math.min(total, MAX_PIP_COUNT);
+  const freePipCount = Math.ceil((free * pipCount) / total);
+  const freeColor = isStale ? colors.onHeaderVariant : colors.accent;
+  const occupiedColor = isStale ? colors.headerContainer : colors.headerFull;
+  return (
+    <View style={styles.pips}>
+      {Array.from({ length: pipCount }, (_, index) => (
+        <View
+          key={index}
+          style={[
+            styles.pip,
+            { backgroundColor: index < freePipCount ? freeColor : occupiedColor },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+function getStatusText(counts) {
+  const connectorCount = formatQuantity(counts.total, 'connector');
+  return {
+    free: { headline: `${counts.free} free`, detail: `of ${connectorCount}` },
+    full: { headline: 'Full', detail: `0 of ${counts.total} free` },
+    unknown: { headline: 'No data', detail: 'not reporting' },
+  }[getAvailability(counts)];
+}
+
+/** `usualLevel` is an optional phrase from the pattern, such as "usually busy now". */
+export function LiveStatusPanel({ counts, takenAt, usualLevel }) {
+  const { colors } = useTheme();
+  const { time, staleTime } = useFreshness(takenAt);
+  const { headline, detail } = getStatusText(counts);
+  return (
+    <View accessible style={[styles.panel, { backgroundColor: colors.headerContainer }]}>
+      <View style={styles.text}>
+        <View style={styles.headlineRow}>
+          <ThemedText variant="headlineLarge" color="onHeader" maxFontSizeMultiplier={1.5}>
+            {headline}
+          </ThemedText>
+          <ThemedText color="onHeaderVariant">{detail}</ThemedText>
+        </View>
+        <ThemedText variant="bodySmall" color="onHeaderVariant">
+          {staleTime ? `Stale · updated ${time}` : joinDetails(`Updated ${time}`, usualLevel)}
+        </ThemedText>
+      </View>
+      <ConnectorPips counts={counts} isStale={Boolean(staleTime)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: RADIUS.card,
+  },
+  text: { flex: 1 },
+  headlineRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  pips: { maxWidth: '28%', flexDirection: 'row', gap: 3 },
+  pip: { width: 14, height: 36, flexShrink: 1, borderRadius: 5 },
+});

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { selectHasGeofencingFailed, selectPermissions } from '../../store/deviceSlice';
+import { updateFavourite } from '../../store/favouritesSlice';
+import { AlertToggle } from './AlertToggle';
+
+export function ArrivalAlertToggle({ favourite, requestAlertPermission }) {
+  const dispatch = useDispatch();
+  const { notifications, backgroundLocation } = useSelector(selectPermissions);
+  const hasGeofencingFailed = useSelector(selectHasGeofencingFailed);
+  const [isExplaining, setIsExplaining] = useState(false);
+  const setAlert = alertArrival => dispatch(updateFavourite(favourite.chargerId, { alertArrival }));
+
+  async function requestBackgroundLocation() {
+    setIsExplaining(false);
+    if (await requestAlertPermission('backgroundLocation')) {
+      setAlert(true);
+    }
+  }
+
+  async function turnOn() {
+    if (!(await requestAlertPermission('notifications'))) {
+      return;
+    }
+    if (backgroundLocation === 'granted') {
+      await requestBackgroundLocation();
+    } else {
+      setIsExplaining(true);
+    }
+  }
+
+  return (
+    <>
+      <AlertToggle
+        icon="map-marker-radius-outline"
+        label="When I arrive nearby"
+        isOn={favourite.alertArrival}
+        isPaused={
+          notifications !== 'granted' || backgroundLocation !== 'granted' || hasGeofencingFailed
+        }
+        onTurnOn={turnOn}
+        onTurnOff={() => setAlert(false)}
+      />
+      <ConfirmDialog
+        isVisible={isExplaining}
+        icon="map-marker-radius-outline"
+        title="Get the level and lot as you arrive"
+        message="Kosong uses your location to tell when you are within 300 m of this charger, even when the app is closed or not in use. Your location never leaves this phone."
+        confirmAction={{ label: 'Continue', onPress: requestBackgroundLocation }}
+        onCancel={() => setIsExplaining(false)}
+      />
+    </>
+  );
+}

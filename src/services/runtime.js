@@ -1,0 +1,33 @@
+import { createHttpClient } from '../api/httpClient';
+import { createPublicApi } from '../api/publicApi';
+import { createQueries, createQueryClient } from '../api/queries';
+import { createStore } from '../store/createStore';
+import { startArrivalAlerts } from './arrivalAlerts';
+import { startDeviceMonitor } from './deviceMonitor';
+import { startFavouritePrefetch } from './favouritePrefetch';
+import { startFavouriteSync } from './favouriteSync';
+import { startGeofenceRegistration } from './geofenceRegistration';
+import { createResponseCache } from './responseCache';
+
+/**
+ * The app's composition root. It runs outside React, because the system also starts the app
+ * without a screen, for geofence events and background fetch.
+ */
+export function createRuntime(adapters) {
+  const httpClient = createHttpClient(adapters.apiUrl);
+  const responseCache = createResponseCache(adapters.createStorage('cache'));
+  const runtime = {
+    adapters,
+    httpClient,
+    responseCache,
+    store: createStore(adapters),
+    queryClient: createQueryClient(),
+    queries: createQueries(createPublicApi(httpClient), responseCache),
+  };
+  startDeviceMonitor(runtime);
+  startFavouriteSync(runtime);
+  startFavouritePrefetch(runtime);
+  startGeofenceRegistration(runtime);
+  startArrivalAlerts(runtime);
+  return runtime;
+}

@@ -35,7 +35,7 @@ func newRootCommand() *cobra.Command {
 		SilenceUsage:      true,
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
-	command.AddCommand(newMigrateCommand(), newServeCommand(), newReplayCommand())
+	command.AddCommand(newMigrateCommand(), newServeCommand(), newReplayCommand(), newBacktestCommand())
 	return command
 }
 

@@ -35,42 +35,59 @@ type PriceRangeGroup struct {
 
 // groupKey holds its rates as strings, because equal decimals are not equal under ==.
 type groupKey struct {
-	operator string
-	current  charger.Current
-	rates    [2]string
+	current charger.Current
+	rates   [2]string
 }
 
-func newGroupKey(row chargerRow, current charger.Current, firstRate, secondRate decimal.Decimal) groupKey {
-	return groupKey{operator: row.Operator, current: current, rates: [2]string{firstRate.String(), secondRate.String()}}
+func newGroupKey(current charger.Current, firstRate, secondRate decimal.Decimal) groupKey {
+	return groupKey{current: current, rates: [2]string{firstRate.String(), secondRate.String()}}
 }
 
-func (g *ChargerGroup) addCharger(row chargerRow, current charger.Current) {
-	g.Operator, g.Current = row.Operator, current
-	g.Chargers = append(g.Chargers, row.ChargerSummary)
-	g.ChargerCount++
+type itemGroup[Item any] struct {
+	ChargerGroup
+	items []Item
+}
+
+// groupItems groups items by their charger's operator and their key. Groups and members keep the order of chargers.
+func groupItems[Item any](chargers []chargerRow, items []Item, describeItem func(Item) (chargerID string, key groupKey)) []*itemGroup[Item] {
+	itemsByChargerID := map[string][]Item{}
+	for _, item := range items {
+		chargerID, _ := describeItem(item)
+		itemsByChargerID[chargerID] = append(itemsByChargerID[chargerID], item)
+	}
+
+	type operatorKey struct {
+		operator string
+		groupKey
+	}
+	var groups []*itemGroup[Item]
+	groupsByKey := map[operatorKey]*itemGroup[Item]{}
+	for _, row := range chargers {
+		for _, item := range itemsByChargerID[row.ID] {
+			_, key := describeItem(item)
+			group := groupsByKey[operatorKey{row.Operator, key}]
+			if group == nil {
+				group = &itemGroup[Item]{ChargerGroup: ChargerGroup{Operator: row.Operator, Current: key.current}}
+				groupsByKey[operatorKey{row.Operator, key}] = group
+				groups = append(groups, group)
+			}
+			group.Chargers = append(group.Chargers, row.ChargerSummary)
+			group.ChargerCount++
+			group.items = append(group.items, item)
+		}
+	}
+	return groups
 }
 
 // groupChanges returns the newest group first, and the largest first within one time.
 func groupChanges(chargers []chargerRow, changes []price.ChargerChange) []PriceChangeGroup {
-	changesByID := map[string][]price.ChargerChange{}
-	for _, change := range changes {
-		changesByID[change.ChargerID] = append(changesByID[change.ChargerID], change)
+	describeChange := func(change price.ChargerChange) (string, groupKey) {
+		return change.ChargerID, newGroupKey(change.Current, change.OldPrice, change.NewPrice)
 	}
 	var groups []PriceChangeGroup
-	groupIndexes := map[groupKey]int{}
-	for _, row := range chargers {
-		for _, change := range changesByID[row.ID] {
-			key := newGroupKey(row, change.Current, change.OldPrice, change.NewPrice)
-			if _, exists := groupIndexes[key]; !exists {
-				groupIndexes[key] = len(groups)
-				groups = append(groups, PriceChangeGroup{Change: change.Change})
-			}
-			group := &groups[groupIndexes[key]]
-			group.addCharger(row, change.Current)
-			if change.ChangedAt.After(group.ChangedAt) {
-				group.ChangedAt = change.ChangedAt
-			}
-		}
+	for _, group := range groupItems(chargers, changes, describeChange) {
+		newest := slices.MaxFunc(group.items, func(a, b price.ChargerChange) int { return a.ChangedAt.Compare(b.ChangedAt) })
+		groups = append(groups, PriceChangeGroup{ChargerGroup: group.ChargerGroup, Change: newest.Change})
 	}
 	slices.SortStableFunc(groups, func(a, b PriceChangeGroup) int {
 		return cmp.Or(b.ChangedAt.Compare(a.ChangedAt), cmp.Compare(b.ChargerCount, a.ChargerCount))
@@ -80,21 +97,12 @@ func groupChanges(chargers []chargerRow, changes []price.ChargerChange) []PriceC
 
 // groupRanges returns the largest group first.
 func groupRanges(chargers []chargerRow, ranges []price.ChargerRange) []PriceRangeGroup {
-	rangesByID := map[string][]price.ChargerRange{}
-	for _, priceRange := range ranges {
-		rangesByID[priceRange.ChargerID] = append(rangesByID[priceRange.ChargerID], priceRange)
+	describeRange := func(priceRange price.ChargerRange) (string, groupKey) {
+		return priceRange.ChargerID, newGroupKey(priceRange.Current, priceRange.MinPrice, priceRange.MaxPrice)
 	}
 	var groups []PriceRangeGroup
-	groupIndexes := map[groupKey]int{}
-	for _, row := range chargers {
-		for _, priceRange := range rangesByID[row.ID] {
-			key := newGroupKey(row, priceRange.Current, priceRange.MinPrice, priceRange.MaxPrice)
-			if _, exists := groupIndexes[key]; !exists {
-				groupIndexes[key] = len(groups)
-				groups = append(groups, PriceRangeGroup{Range: priceRange.Range})
-			}
-			groups[groupIndexes[key]].addCharger(row, priceRange.Current)
-		}
+	for _, group := range groupItems(chargers, ranges, describeRange) {
+		groups = append(groups, PriceRangeGroup{ChargerGroup: group.ChargerGroup, Range: group.items[0].Range})
 	}
 	slices.SortStableFunc(groups, func(a, b PriceRangeGroup) int { return cmp.Compare(b.ChargerCount, a.ChargerCount) })
 	return groups

@@ -116,8 +116,10 @@ func (s *state) isRecurringRate(rate string) bool {
 
 func (s *state) addRate(rate decimal.Decimal, takenAt time.Time) {
 	key := rate.String()
-	times := append(s.RecentRates[key], takenAt)
-	s.RecentRates[key] = times[max(0, len(times)-fluctuationChangeCount):]
+	s.RecentRates[key] = append(s.RecentRates[key], takenAt)
+	if len(s.RecentRates[key]) > fluctuationChangeCount {
+		s.RecentRates[key] = s.RecentRates[key][1:]
+	}
 }
 
 // updateRange spans the latest change and every recurring rate, so a rate that was left once does not widen it.

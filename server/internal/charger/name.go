@@ -3,32 +3,63 @@ package charger
 import (
 	"cmp"
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
-	"unicode/utf8"
 )
 
 var (
-	wordPattern        = regexp.MustCompile(`[\pL\pN]+(?:'\pL+)*`)
-	ordinalPattern     = regexp.MustCompile(`^\d+(ST|ND|RD|TH)$`)
-	legalSuffixPattern = regexp.MustCompile(`[ ,]+((PTE|PRIVATE)[. ]*)?(LTD|LIMITED|LLP|INC)\.?$`)
-	carParkPattern     = regexp.MustCompile(`^MULTI[ -]?STOREY CAR ?PARK[ -]*|[ /-]*MULTI[ -]?STOREY CAR ?PARK$`)
-	nonSlugPattern     = regexp.MustCompile(`[^a-z0-9]+`)
-	punctuationFixer   = strings.NewReplacer(`\`, "", "’", "'", "( ", "(", " )", ")", " ,", ",", " / ", "/", " /", "/", "/ ", "/")
+	legalSuffixPattern  = regexp.MustCompile(`[ ,]+((PTE|PRIVATE)[. ]*)?(LTD|LIMITED|LLP|INC)\.?$`)
+	carParkPattern      = regexp.MustCompile(`(^|[ /])((MULTI[ -]?STOREY CAR ?PARK|MSCP)([ -]+|$))+`)
+	blockPattern        = regexp.MustCompile(`^(BLOCK |BLK)(\d)`)
+	blockAddressPattern = regexp.MustCompile(`^(Blks?|\d+[A-Z]?) `)
+	nonSlugPattern      = regexp.MustCompile(`[^a-z0-9]+`)
 )
 
 // formatName returns the readable form of a location's or charging point's name.
 // It returns "" for a name that says only that the site is a multi-storey car park.
 func formatName(name string) string {
-	name = strings.ToUpper(name)
-	// These checks spare most names the unanchored patterns, which dominate the time per snapshot otherwise.
-	if strings.Contains(name, "STOREY") {
-		name = carParkPattern.ReplaceAllString(name, "")
+	name = blockPattern.ReplaceAllString(strings.ToUpper(name), "BLK $2")
+	// These checks spare most names the unanchored patterns, which are slow.
+	if strings.Contains(name, "STOREY") || strings.Contains(name, "MSCP") {
+		name = strings.TrimSpace(carParkPattern.ReplaceAllString(name, " "))
 	}
 	if strings.Contains(name, "LTD") || strings.Contains(name, "LIMITED") {
 		name = legalSuffixPattern.ReplaceAllString(name, "")
 	}
-	return formatTitle(name)
+	return separateEstate(formatTitle(name))
+}
+
+// separateEstate puts a comma between a block's street and the estate or tenant after it:
+// "Blk 333 Yishun Street 31, Yishun Riverwalk".
+func separateEstate(name string) string {
+	if !blockAddressPattern.MatchString(name) {
+		return name
+	}
+	words := strings.Fields(name)
+	hasStreetType := false
+	for index, word := range words {
+		// "Commonwealth Avenue West" is one street, but West Coast starts the name of an estate.
+		isStreetDirection := hasStreetType && compassPoints[word] && trailingStreetTypes[words[index-1]] &&
+			!slices.Contains(words[index:], "Coast")
+		switch {
+		case leadingStreetTypes[word] && !hasStreetType:
+			// Nothing marks where a name such as "Jalan Bukit Merah" ends.
+			return name
+		case trailingStreetTypes[word] && (!hasStreetType || word != words[index-1]):
+			hasStreetType = true
+		case !hasStreetType, startsWithDigit(word), isStreetDirection:
+		case unicode.IsUpper(rune(word[0])) && !strings.ContainsAny(words[index-1]+word, "/,"):
+			return strings.Join(words[:index], " ") + ", " + strings.Join(words[index:], " ")
+		default:
+			return name
+		}
+	}
+	return name
+}
+
+func startsWithDigit(text string) bool {
+	return text != "" && '0' <= text[0] && text[0] <= '9'
 }
 
 // formatAddress returns an address such as "3E River Valley Road, Singapore 179024".
@@ -56,52 +87,4 @@ func formatOperator(legalName string) string {
 func buildOperatorSlug(operator string) string {
 	slug := nonSlugPattern.ReplaceAllString(strings.ReplaceAll(strings.ToLower(operator), "+", " plus "), "-")
 	return cmp.Or(strings.Trim(slug, "-"), "operator")
-}
-
-// formatTitle converts text in any case to title case, and keeps acronyms, brands and block numbers as they are written.
-func formatTitle(text string) string {
-	text = punctuationFixer.Replace(strings.ToUpper(text))
-	var title strings.Builder
-	offset := 0
-	for _, bounds := range wordPattern.FindAllStringIndex(text, -1) {
-		start, end := bounds[0], bounds[1]
-		word := text[start:end]
-		title.WriteString(text[offset:start])
-		if isInterior := start > 0 && text[start-1] == ' ' && end < len(text); isInterior && isMinorWord(word, text[:start]) {
-			title.WriteString(strings.ToLower(word))
-		} else {
-			title.WriteString(formatWord(word))
-		}
-		offset = end
-	}
-	title.WriteString(text[offset:])
-	return strings.ReplaceAll(title.String(), "One-North", "one-north")
-}
-
-// isMinorWord reports whether word stays in lower case. "The" does so only after another
-// minor word ("Gardens by the Bay"), because elsewhere it starts an estate's name.
-func isMinorWord(word, precedingText string) bool {
-	if word != "THE" {
-		return minorWords[word]
-	}
-	precedingWords := strings.Fields(precedingText)
-	return len(precedingWords) > 0 && minorWords[precedingWords[len(precedingWords)-1]]
-}
-
-func formatWord(word string) string {
-	if spelling, isKnown := spellings[word]; isKnown {
-		return spelling
-	}
-	if strings.ContainsFunc(word, unicode.IsDigit) {
-		if ordinalPattern.MatchString(word) {
-			return strings.ToLower(word)
-		}
-		return word
-	}
-	// A word without a vowel is an acronym. The exceptions, such as Blk, are in spellings.
-	if !strings.ContainsAny(word, "AEIOUY") {
-		return word
-	}
-	_, initialSize := utf8.DecodeRuneInString(word)
-	return word[:initialSize] + strings.ToLower(word[initialSize:])
 }

@@ -70,8 +70,9 @@ func buildObservations(points []lta.PointRecord) []observation {
 			}
 			pointPosition := getPosition(point.Position)
 			observed.stallCount += pointPosition.countStalls(len(point.Connectors))
+			positionText := pointPosition.String()
 			for _, record := range point.Connectors {
-				observed.connectors = append(observed.connectors, buildConnector(record, pointPosition))
+				observed.connectors = append(observed.connectors, buildConnector(record, positionText))
 			}
 		}
 		observed.name = getName(findMostFrequent(nameCounts))
@@ -83,14 +84,14 @@ func buildObservations(points []lta.PointRecord) []observation {
 	return observations
 }
 
-func buildConnector(record lta.ConnectorRecord, pointPosition position) Connector {
+func buildConnector(record lta.ConnectorRecord, positionText string) Connector {
 	return Connector{
 		ID:       record.ID,
 		PlugType: cmp.Or(plugTypes[strings.ToUpper(strings.ReplaceAll(record.PlugType, " ", ""))], PlugOther),
 		Current:  Current(record.Current),
 		PowerKW:  record.PowerKW,
 		Price:    record.Price,
-		Position: pointPosition.String(),
+		Position: positionText,
 		Status:   cmp.Or(connectorStatuses[record.Status], StatusUnknown),
 		IsListed: true,
 	}

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strconv"
 	"strings"
+	"unicode"
 )
 
 // A wider span, as in "2-49", is one lot's label with its level.
@@ -18,19 +19,20 @@ const (
 
 var (
 	// The feed prefixes L or B to what the operator typed, so "LB1" is B1 and "B-" is an unnumbered basement.
-	levelPattern = regexp.MustCompile(`^(?:[LB]?([LB]\d{1,2}[A-Z]?)|(B-|BB|BEV\d)|LL|L-|L([A-Z]))(?: |$)`)
+	levelPattern = regexp.MustCompile(`^(?:[LB]?([LB])0?(\d{1,2}[A-Z]?)|(B-|BB|BEV\d)|LL|L-|L([A-Z]))(?: |$)`)
 	// The patterns that find the lots, by priority: nothing but lots, lots before a remark, lots within a remark.
 	lotListPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(` + lotSyntax + `(?:(?:` + separatorSyntax + `| )` + lotSyntax + `)*)$`),
 		regexp.MustCompile(`^(?:LOTS? ?)?` + lotListSyntax),
 		regexp.MustCompile(`\bLOTS? ?` + lotListSyntax),
 	}
-	letterLotsPattern = regexp.MustCompile(`^[A-Z](?: ?[&,] ?[A-Z])+$`)
-	lotPattern        = regexp.MustCompile(lotSyntax)
-	lotRangePattern   = regexp.MustCompile(`^([A-Z]*)(\d+)-([A-Z]*)(\d+)$`)
-	lotFixer          = strings.NewReplacer("M/C", "MC", "_", "&")
-	adjacentLots      = regexp.MustCompile(`^(\d+[A-Z])(\d+[A-Z])$`)
-	noValuePattern    = regexp.MustCompile(`(?i)^(?:(?:-|NIL|N[./]?A\.?)(?: |$))+`)
+	letterLotsPattern   = regexp.MustCompile(`^[A-Z](?: ?[&,] ?[A-Z])+$`)
+	lotPattern          = regexp.MustCompile(lotSyntax)
+	lotRangePattern     = regexp.MustCompile(`^([A-Z]*)(\d+)-([A-Z]*)(\d+)$`)
+	lotFixer            = strings.NewReplacer("M/C", "MC", "_", "&")
+	lotWordRemover      = strings.NewReplacer("LOT", "", "AND", " ")
+	adjacentLotsPattern = regexp.MustCompile(`^(\d+[A-Z])(\d+[A-Z])$`)
+	noValuePattern      = regexp.MustCompile(`(?i)^(?:(?:-|NIL|N[./]?A\.?)(?: |$))+`)
 )
 
 // position is the parsed form of a charging point's free-text position.
@@ -48,12 +50,15 @@ func parsePosition(text string) position {
 	var parsed position
 	words := strings.Fields(text)
 	if match := levelPattern.FindStringSubmatch(strings.ToUpper(strings.Join(words, " "))); match != nil {
-		parsed.level = formatLevel(match[1], match[2] != "", match[3])
+		parsed.level = formatLevel(match[1]+match[2], match[3] != "", match[4])
 		words = words[1:]
 	}
 	text = strings.Join(words, " ")
-	for _, label := range findLotLabels(strings.ToUpper(text)) {
-		parsed.addLots(label)
+	for index, label := range findLotLabels(strings.ToUpper(text)) {
+		// "0" stands for no lot, and "B2 49 B2" repeats the level.
+		if label != "0" && (index == 0 || label != parsed.level) {
+			parsed.addLots(label)
+		}
 	}
 	if parsed.lotCount == 0 {
 		parsed.remark = formatRemark(text)
@@ -77,14 +82,14 @@ func findLotLabels(text string) []string {
 	if letterLotsPattern.MatchString(text) {
 		return strings.FieldsFunc(text, func(character rune) bool { return character < 'A' })
 	}
-	text = adjacentLots.ReplaceAllString(lotFixer.Replace(text), "$1&$2")
+	text = adjacentLotsPattern.ReplaceAllString(lotFixer.Replace(text), "$1&$2")
 	for _, pattern := range lotListPatterns {
 		match := pattern.FindStringSubmatch(text)
 		if match == nil {
 			continue
 		}
 		var labels []string
-		for _, label := range lotPattern.FindAllString(strings.NewReplacer("LOT", "", "AND", "&").Replace(match[1]), -1) {
+		for _, label := range lotPattern.FindAllString(lotWordRemover.Replace(match[1]), -1) {
 			if label = strings.ReplaceAll(label, " ", ""); !slices.Contains(labels, label) {
 				labels = append(labels, label)
 			}
@@ -120,8 +125,10 @@ func (p *position) addLots(label string) {
 func formatRemark(text string) string {
 	text = strings.TrimRight(noValuePattern.ReplaceAllString(strings.ReplaceAll(text, `\`, ""), ""), ". ")
 	switch {
-	// These remarks are addressed to LTA, not to drivers.
-	case text == "", strings.Contains(strings.ToLower(text), "no lot number"), strings.Contains(text, "provision"):
+	case !strings.ContainsFunc(text, unicode.IsLetter):
+		return ""
+	case strings.Contains(strings.ToLower(text), "no lot number"), strings.Contains(text, "provision"):
+		// These remarks are addressed to LTA, not to drivers.
 		return ""
 	case text == strings.ToUpper(text):
 		return formatTitle(text)

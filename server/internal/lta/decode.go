@@ -21,8 +21,12 @@ import (
 // MaxFileSize limits a file in bytes, before and after decompression. It is about ten times a real file.
 const MaxFileSize = 32 << 20
 
-// ErrInvalidFile is wrapped by every error that the content of a file causes.
-var ErrInvalidFile = errors.New("invalid feed file")
+var (
+	// ErrInvalidFile is wrapped by every error of Decode.
+	ErrInvalidFile = errors.New("invalid feed file")
+	// ErrFileTooLarge means that a file or a response exceeds MaxFileSize.
+	ErrFileTooLarge = fmt.Errorf("size exceeds %d bytes", MaxFileSize)
+)
 
 var gzipSignature = []byte{0x1f, 0x8b}
 
@@ -87,7 +91,13 @@ func unmarshalFile(reader io.Reader, file any) error {
 	if err != nil {
 		return err
 	}
-	return json.Unmarshal(content, file)
+	if len(content) == 0 {
+		return errors.New("file is empty")
+	}
+	if err := json.Unmarshal(content, file); err != nil {
+		return fmt.Errorf("parse JSON: %w", err)
+	}
+	return nil
 }
 
 func unmarshalLocation(content json.RawMessage) (Location, error) {
@@ -107,7 +117,7 @@ func readLimited(reader io.Reader) ([]byte, error) {
 		return nil, err
 	}
 	if len(content) > MaxFileSize {
-		return nil, fmt.Errorf("size exceeds %d bytes", MaxFileSize)
+		return nil, ErrFileTooLarge
 	}
 	return content, nil
 }

@@ -98,6 +98,10 @@ func (v *recordValidator) addLocation(location Location) {
 			v.skipRecord(fmt.Errorf("operator %.40q is not a name of up to %d bytes", operator, maxKeyLength))
 			continue
 		}
+		if len(point.PlugTypes) == 0 {
+			v.skipRecord(errors.New("plugTypes is empty"))
+			continue
+		}
 		connectors := v.collectConnectors(point.PlugTypes)
 		if len(connectors) == 0 {
 			continue
@@ -155,6 +159,9 @@ func normalizeLocation(location Location) (Location, error) {
 
 // parsePlugType returns the fields that the connectors of plugType share.
 func parsePlugType(plugType PlugType) (ConnectorRecord, error) {
+	if len(plugType.Connectors) == 0 {
+		return ConnectorRecord{}, errors.New("evIds is empty")
+	}
 	current := strings.ToUpper(strings.TrimSpace(plugType.Current))
 	if current != "AC" && current != "DC" {
 		return ConnectorRecord{}, fmt.Errorf("current %.40q is not AC or DC", plugType.Current)
@@ -183,11 +190,12 @@ func parseRate(price, priceType string) decimal.NullDecimal {
 	return decimal.NewNullDecimal(rate)
 }
 
-// normalizeText also removes NUL, which PostgreSQL rejects in text.
+// normalizeText also removes NUL and invalid UTF-8, which PostgreSQL rejects in text.
 func normalizeText(text string) string {
-	if !strings.Contains(text, "  ") && !strings.ContainsFunc(text, func(character rune) bool { return character < ' ' || character > '~' }) {
+	isSpecial := func(character rune) bool { return character < ' ' || character > '~' }
+	if !strings.Contains(text, "  ") && !strings.ContainsFunc(text, isSpecial) {
 		return strings.TrimSpace(text)
 	}
 	isSeparator := func(character rune) bool { return unicode.IsSpace(character) || unicode.IsControl(character) }
-	return strings.Join(strings.FieldsFunc(text, isSeparator), " ")
+	return strings.Join(strings.FieldsFunc(strings.ToValidUTF8(text, "\uFFFD"), isSeparator), " ")
 }

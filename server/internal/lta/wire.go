@@ -39,7 +39,7 @@ type Location struct {
 	Address        string          `json:"address"`
 	PostalCode     string          `json:"postalCode"`
 	Latitude       float64         `json:"latitude"`
-	Longitude      float64         `json:"longtitude"` //nolint:misspell // LTA's spelling.
+	Longitude      float64         `json:"longtitude"` // LTA's spelling.
 	ChargingPoints []ChargingPoint `json:"chargingPoints"`
 }
 

@@ -45,7 +45,7 @@ func StartServer(source Source, clock clockwork.Clock) (*Server, error) {
 	router := http.NewServeMux()
 	router.HandleFunc("GET "+batchPath, s.sendLink)
 	router.HandleFunc("GET "+filePath, s.sendFile)
-	s.httpServer = &http.Server{Handler: router, ReadHeaderTimeout: lta.RequestTimeout}
+	s.httpServer = &http.Server{Handler: router}
 	// A failure of Serve surfaces as a failed poll.
 	go func() { _ = s.httpServer.Serve(listener) }()
 	return s, nil

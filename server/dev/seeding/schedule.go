@@ -4,7 +4,7 @@ import (
 	"slices"
 	"time"
 
-	"kosong/internal/charger"
+	"kosong/dev/simulation"
 	"kosong/internal/pattern"
 	"kosong/internal/sgtime"
 )
@@ -15,9 +15,9 @@ const bucketLength = 30 * time.Minute
 var snapshotTiers = []struct{ age, interval time.Duration }{
 	// The Network tab's 30 days of new chargers and price changes, and one snapshot before them.
 	{age: 33 * 24 * time.Hour, interval: 67 * time.Hour},
-	// The longest interval that is not a gap, so that connectors have a time in their status.
-	{age: 3 * time.Hour, interval: charger.MaxSnapshotAge},
-	{age: 30 * time.Minute, interval: 5 * time.Minute},
+	// Enough changes of an alternating rate to classify it as a fluctuation.
+	{age: time.Hour, interval: simulation.FluctuationInterval},
+	{age: 20 * time.Minute, interval: 5 * time.Minute},
 }
 
 // listSnapshotTimes returns the times in (after, now) that get a snapshot, oldest first.

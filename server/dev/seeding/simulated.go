@@ -5,6 +5,7 @@ import (
 	"database/sql"
 	"fmt"
 	"io"
+	"sync"
 	"time"
 
 	"gorm.io/gorm"
@@ -32,6 +33,9 @@ func SeedSimulatedHistory(ctx context.Context, db *gorm.DB, chargerCount int, no
 	}
 	if err := applySnapshots(ctx, db, network, startsAt, now, output); err != nil {
 		return nil, fmt.Errorf("seed snapshots: %w", err)
+	}
+	if err := backfillOccupiedSince(ctx, db, network); err != nil {
+		return nil, fmt.Errorf("seed connector status times: %w", err)
 	}
 	if err := recordSamples(ctx, db, network, now, output); err != nil {
 		return nil, fmt.Errorf("seed samples: %w", err)
@@ -69,6 +73,25 @@ func applySnapshots(ctx context.Context, db *gorm.DB, network *simulation.Networ
 	})
 }
 
+// backfillOccupiedSince stores the start of sessions that began before the recent snapshots.
+// The collector could observe them only through hundreds of snapshots.
+func backfillOccupiedSince(ctx context.Context, db *gorm.DB, network *simulation.Network) error {
+	takenAt, err := getLatestSnapshotTime(ctx, db)
+	if err != nil {
+		return err
+	}
+	var connectorIDs []string
+	var startTimes []time.Time
+	for connectorID, since := range network.ListOccupiedSince(takenAt) {
+		connectorIDs = append(connectorIDs, connectorID)
+		startTimes = append(startTimes, since)
+	}
+	return db.WithContext(ctx).Exec(`
+		UPDATE connectors SET status_since = session.since
+		FROM unnest($1::text[], $2::timestamptz[]) AS session (id, since)
+		WHERE connectors.id = session.id AND status = 'occupied' AND status_since IS NULL`, connectorIDs, startTimes).Error
+}
+
 func recordSamples(ctx context.Context, db *gorm.DB, network *simulation.Network, now time.Time, output io.Writer) error {
 	storedTimes, err := sample.ListTimes(ctx, db)
 	if err != nil {
@@ -80,9 +103,11 @@ func recordSamples(ctx context.Context, db *gorm.DB, network *simulation.Network
 	}
 	return runSteps(output, "Seeding occupancy patterns ", listSampleTimes(storedTimes, now), func(times []time.Time) error {
 		sets := make([]sample.Set, len(times))
+		var group sync.WaitGroup
 		for index, takenAt := range times {
-			sets[index] = buildSet(network, chargers, takenAt)
+			group.Go(func() { sets[index] = buildSet(network, chargers, takenAt) })
 		}
+		group.Wait()
 		return pattern.RecordSamples(ctx, db, sets...)
 	})
 }

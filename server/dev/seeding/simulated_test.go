@@ -101,9 +101,12 @@ func TestSeedingGivesOccupiedConnectorsAStartTime(t *testing.T) {
 	detail, err := charger.GetDetail(t.Context(), db, computeNetwork(t, db).BiggestSites[0].ID)
 
 	require.NoError(t, err)
-	assert.True(t, slices.ContainsFunc(detail.Connectors, func(connector charger.Connector) bool {
-		return connector.Status == charger.StatusOccupied && connector.StatusSince != nil
-	}))
+	occupied := slices.DeleteFunc(detail.Connectors, func(c charger.Connector) bool { return c.Status != charger.StatusOccupied })
+	require.NotEmpty(t, occupied)
+	for _, connector := range occupied {
+		require.NotNil(t, connector.StatusSince, connector.ID)
+		assert.WithinRange(t, *connector.StatusSince, now.AddDate(0, 0, -1), now)
+	}
 }
 
 func TestSeedingAgainAddsNothing(t *testing.T) {

@@ -53,7 +53,9 @@ func sumLiveStatuses(network *simulation.Network, at time.Time) (sum charger.Cou
 }
 
 func TestEqualOptionsGiveEqualFiles(t *testing.T) {
-	assert.Equal(t, createNetwork(t, 1, 50).BuildFile(wednesday), createNetwork(t, 1, 50).BuildFile(wednesday))
+	expectedFile := createNetwork(t, 1, 50).BuildFile(wednesday)
+
+	assert.Equal(t, expectedFile, createNetwork(t, 1, 50).BuildFile(wednesday))
 }
 
 func TestAnotherSeedGivesAnotherFile(t *testing.T) {

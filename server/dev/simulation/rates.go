@@ -13,7 +13,8 @@ const (
 	tariffLifetime         = nationalOperatorCount * tariffRevisionInterval
 	siteRateLifetime       = 28 * day
 
-	fluctuationInterval      = 15 * time.Minute
+	// FluctuationInterval is the time for which a fluctuating rate holds each of its two values.
+	FluctuationInterval      = 15 * time.Minute
 	fluctuationDiscount rate = 700
 )
 
@@ -33,7 +34,7 @@ func (n *Network) getRate(s *site, current charger.Current, at time.Time) rate {
 	case siteRate == 0:
 		return 0
 	case fluctuatingRateCase.matchesIndex(s.index):
-		return siteRate - fluctuationDiscount*rate(elapsed/fluctuationInterval%2)
+		return siteRate - fluctuationDiscount*rate(elapsed/FluctuationInterval%2)
 	case revisedRateCase.matchesIndex(s.index):
 		revision := uint64((elapsed + time.Duration(s.seed%uint64(siteRateLifetime))) / siteRateLifetime)
 		return siteRate + siteRateOffsets[(s.seed+revision)%uint64(len(siteRateOffsets))]

@@ -38,6 +38,23 @@ func (n *Network) ListLiveStatuses(at time.Time) iter.Seq2[string, charger.LiveS
 	}
 }
 
+// ListOccupiedSince yields the id of each connector that is occupied at the given time, and the time at which
+// five-minute polls would first have seen it so. It omits connectors that have been occupied for over a day.
+func (n *Network) ListOccupiedSince(at time.Time) iter.Seq2[string, time.Time] {
+	return func(yield func(string, time.Time) bool) {
+		for s := range n.listSites(at) {
+			for index := range s.points {
+				point := &s.points[index]
+				for _, c := range point.connectors {
+					if since, isFound := s.findOccupiedSince(point, c, at); isFound && !yield(c.id, since) {
+						return
+					}
+				}
+			}
+		}
+	}
+}
+
 func (n *Network) listSites(at time.Time) iter.Seq[*site] {
 	return func(yield func(*site) bool) {
 		for index := range n.sites {

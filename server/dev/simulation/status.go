@@ -43,6 +43,16 @@ func (s *site) getStatus(point *chargingPoint, c connector, at time.Time) string
 	return lta.StatusAvailable
 }
 
+func (s *site) findOccupiedSince(point *chargingPoint, c connector, at time.Time) (since time.Time, isFound bool) {
+	const pollInterval = 5 * time.Minute
+	for age := time.Duration(0); age <= day; age += pollInterval {
+		if s.getStatus(point, c, at.Add(-age)) != lta.StatusOccupied {
+			return at.Add(pollInterval - age), age > 0
+		}
+	}
+	return time.Time{}, false
+}
+
 func (s *site) getOccupancy(at time.Time) float64 {
 	localTime := at.Add(s.cycleOffset).In(sgtime.Location)
 	cycle := &s.venue.weekday

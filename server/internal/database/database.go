@@ -41,6 +41,14 @@ func Close(db *gorm.DB) error {
 	return pool.Close()
 }
 
+// Ping returns an error unless the database answers.
+func Ping(ctx context.Context, db *gorm.DB) error {
+	if err := db.WithContext(ctx).Exec("SELECT 1").Error; err != nil {
+		return fmt.Errorf("ping PostgreSQL: %w", err)
+	}
+	return nil
+}
+
 // Migrate applies the pending migrations. Concurrent calls wait for each other.
 func Migrate(ctx context.Context, db *gorm.DB) error {
 	provider, err := newMigrationProvider(db)

@@ -46,6 +46,9 @@ func classifyError(err error) *responseError {
 	if errors.Is(err, charger.ErrNoSnapshot) {
 		return newError(fiber.StatusServiceUnavailable, oapi.ErrorCodeUnavailable, "no snapshot has been accepted yet; retry later")
 	}
+	if database.IsInvalidText(err) {
+		return newError(fiber.StatusBadRequest, oapi.ErrorCodeInvalidRequest, "text must be valid UTF-8 without U+0000")
+	}
 	if database.IsUnavailable(err) {
 		return newError(fiber.StatusServiceUnavailable, oapi.ErrorCodeUnavailable, "the database is unavailable; retry later")
 	}

@@ -3,8 +3,6 @@ package httpapi
 import (
 	"encoding/json"
 	"errors"
-	"maps"
-	"slices"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -22,9 +20,6 @@ func (s *Server) decodeBody(c *fiber.Ctx, schemaName string, target any) error {
 	if err := json.Unmarshal(body, &document); err != nil {
 		return newInvalidRequestError("request body is not valid JSON: %s", err)
 	}
-	if containsNullCharacter(document) {
-		return newInvalidRequestError("request body must not contain the character U+0000")
-	}
 	if err := s.schemas[schemaName].Value.VisitJSON(document); err != nil {
 		violation, isViolation := errors.AsType[*openapi3.SchemaError](err)
 		if !isViolation {
@@ -36,20 +31,6 @@ func (s *Server) decodeBody(c *fiber.Ctx, schemaName string, target any) error {
 		return newInvalidRequestError("request body is not a valid %s: %s", schemaName, err)
 	}
 	return nil
-}
-
-// containsNullCharacter searches the strings of a decoded JSON value. PostgreSQL's text type cannot hold U+0000.
-func containsNullCharacter(value any) bool {
-	switch value := value.(type) {
-	case string:
-		return strings.ContainsRune(value, 0)
-	case []any:
-		return slices.ContainsFunc(value, containsNullCharacter)
-	case map[string]any:
-		return slices.ContainsFunc(slices.Collect(maps.Values(value)), containsNullCharacter)
-	default:
-		return false
-	}
 }
 
 // parseCurrent converts an optional current. The generated router accepts any value for an enum parameter.

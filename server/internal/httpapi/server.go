@@ -16,6 +16,7 @@ import (
 	"kosong/api"
 	"kosong/internal/device"
 	"kosong/internal/digest"
+	"kosong/internal/forecast"
 	"kosong/internal/httpapi/oapi"
 	"kosong/internal/metrics"
 	"kosong/internal/push"
@@ -47,10 +48,10 @@ type Dependencies struct {
 
 // Server implements oapi.ServerInterface.
 type Server struct {
-	oapi.ServerInterface
 	Dependencies
-	router  *fiber.App
-	schemas openapi3.Schemas
+	router        *fiber.App
+	schemas       openapi3.Schemas
+	nationalCache forecast.NationalCache
 }
 
 // NewServer builds the router.

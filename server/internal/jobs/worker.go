@@ -148,8 +148,13 @@ func (w *Worker) processTask(ctx context.Context, queued *asynq.Task) error {
 		return fmt.Errorf("unknown task %q: %w", queued.Type(), asynq.SkipRetry)
 	}
 	err := task.run(ctx)
-	if err != nil {
-		w.Logger.Error("task failed", "task", task.name, "error", err)
+	if err == nil {
+		return nil
 	}
-	return err
+	w.Logger.Error("task failed", "task", task.name, "error", err)
+	if retryCount, _ := asynq.GetRetryCount(ctx); retryCount < task.maxRetryCount {
+		return err
+	}
+	// asynq would archive the task and keep its uniqueness lock, which blocks the next scheduled run.
+	return asynq.RevokeTask
 }

@@ -34,7 +34,13 @@ func CreateDatabase(t testing.TB) string {
 // OpenDatabase returns a connection to a new, migrated database that is dropped when the test ends.
 func OpenDatabase(t testing.TB) *gorm.DB {
 	t.Helper()
-	db, err := database.Open(CreateDatabase(t))
+	return MigrateDatabase(t, CreateDatabase(t))
+}
+
+// MigrateDatabase migrates the database at databaseURL, and returns a connection that closes when the test ends.
+func MigrateDatabase(t testing.TB, databaseURL string) *gorm.DB {
+	t.Helper()
+	db, err := database.Open(databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
 	require.NoError(t, database.Migrate(t.Context(), db))
@@ -47,4 +53,12 @@ func executeStatement(t testing.TB, serverURL, statement string) {
 	require.NoError(t, err, "start PostgreSQL or set POSTGRES_URL")
 	require.NoError(t, db.Exec(statement).Error)
 	require.NoError(t, database.Close(db))
+}
+
+// CountRows returns the number of rows in table.
+func CountRows(t testing.TB, db *gorm.DB, table string) int {
+	t.Helper()
+	var rowCount int64
+	require.NoError(t, db.Table(table).Count(&rowCount).Error)
+	return int(rowCount)
 }

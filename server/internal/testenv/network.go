@@ -23,3 +23,9 @@ func FindFreeAddress(t testing.TB) string {
 	require.NoError(t, listener.Close())
 	return listener.Addr().String()
 }
+
+// IsListening reports whether a server accepts TCP connections at address.
+func IsListening(address string) bool {
+	connection, err := net.Dial("tcp", address)
+	return err == nil && connection.Close() == nil
+}

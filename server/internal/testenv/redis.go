@@ -40,10 +40,7 @@ func (r *Redis) Start() {
 	process := exec.Command("redis-server", "--bind", host, "--port", port, "--save", "", "--dir", r.t.TempDir())
 	require.NoError(r.t, process.Start(), "redis-server must be on PATH")
 	r.process = process
-	WaitUntil(r.t, "redis-server accepts connections", func() bool {
-		connection, err := net.Dial("tcp", r.address)
-		return err == nil && connection.Close() == nil
-	})
+	WaitUntil(r.t, "redis-server accepts connections", func() bool { return IsListening(r.address) })
 }
 
 // Stop kills the server. It does nothing if the server is stopped.

@@ -75,3 +75,21 @@ func (s *Socket) readFrame() ([]byte, error) {
 	_, frame, err := s.Conn.ReadMessage()
 	return frame, err
 }
+
+// OpenSocket connects and waits until the server has accepted accessToken.
+func (c *APIClient) OpenSocket(accessToken string) *Socket {
+	c.t.Helper()
+	socket := DialSocket(c.t, c.BaseURL)
+	socket.Authenticate(accessToken)
+	return socket
+}
+
+// WaitForMessage returns the next message of messageType, and discards those before it.
+func (s *Socket) WaitForMessage(messageType oapi.ServerMessageType) oapi.ServerMessage {
+	s.t.Helper()
+	for {
+		if message := s.ReadMessage(); message.Type == messageType {
+			return message
+		}
+	}
+}

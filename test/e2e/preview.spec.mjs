@@ -12,6 +12,13 @@ function fetchHealthStatus(device) {
   );
 }
 
+function displayNotification(device, notification) {
+  return device.page.evaluate(
+    value => window.simulator.adapters.notifications.display(value),
+    notification,
+  );
+}
+
 async function openPanel(page, backend) {
   await page.setViewportSize(DESKTOP_VIEWPORT);
   await page.goto(backend.previewUrl);
@@ -62,12 +69,19 @@ test('a write to the cloud store reaches another device', async ({ device, creat
 test('a local notification appears over the app', async ({ device }) => {
   await device.open();
 
-  await device.page.evaluate(
-    notification => window.simulator.adapters.notifications.display(notification),
-    NOTIFICATION,
-  );
+  await displayNotification(device, NOTIFICATION);
 
   await expect(device.page.getByRole('button', { name: NOTIFICATION.title })).toBeVisible();
+});
+
+test('a pressed notification opens its link', async ({ device, server }) => {
+  const [charger] = await server.listChargers();
+  await device.open();
+  await displayNotification(device, { ...NOTIFICATION, url: `kosong://chargers/${charger.id}` });
+
+  await device.pressNotification(NOTIFICATION.title);
+
+  await expect(device.page.getByRole('heading', { name: charger.name })).toBeVisible();
 });
 
 test('the panel says that the data is simulated', async ({ page, backend }) => {

@@ -3,8 +3,6 @@ import { AxeBuilder } from '@axe-core/playwright';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 // A phone's screen reader scrolls a list without keyboard focus.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
-// React Native Paper hides its icons from a phone's screen reader, but not from a browser's.
-const DECORATIVE_ICONS = '[role="img"][style*="MaterialDesignIcons"]';
 
 /** Returns one line for each element of the app that violates a WCAG AA rule. */
 export async function findAccessibilityViolations(page) {
@@ -12,7 +10,6 @@ export async function findAccessibilityViolations(page) {
     .withTags(WCAG_TAGS)
     .disableRules(BROWSER_ONLY_RULES)
     .exclude('#system-overlay')
-    .exclude(DECORATIVE_ICONS)
     .setLegacyMode()
     .analyze();
   return violations.flatMap(({ id, nodes }) =>

@@ -33,6 +33,10 @@ export async function createDeviceDriver(page, previewUrl) {
     /** Launches or restarts the app. */
     open: (path = '/') => loadPage(path),
     close,
+    /** Moves the clock of every device in the test forward. The server's clock is unchanged. */
+    async advanceClock(durationMs) {
+      await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + durationMs);
+    },
     resume: () => callSimulator('resumeApp'),
     setOnline: isOnline => callSimulator('setOnline', isOnline),
     setPosition: position => callSimulator('setPosition', position),

@@ -1,4 +1,6 @@
 const API_URL = /^\w+:\/\/[^/]+\/api\/[^/]+/;
+// React Native for Web logs these when the app uses a feature that only a phone has.
+const PHONE_FEATURE_LOG = /^(Animated: `useNativeDriver`|BackHandler) is not supported/;
 
 // Chromium itself logs each failed request or socket. Tests cause those, and assert the app's reaction.
 function isApiFailureLog(message) {
@@ -14,7 +16,8 @@ export function recordConsoleProblems(context) {
   const problems = [];
   context.on('weberror', webError => problems.push(webError.error().stack));
   context.on('console', message => {
-    if (['warning', 'error'].includes(message.type()) && !isApiFailureLog(message)) {
+    const isExpected = isApiFailureLog(message) || PHONE_FEATURE_LOG.test(message.text());
+    if (['warning', 'error'].includes(message.type()) && !isExpected) {
       problems.push(`${message.type()}: ${message.text()}`);
     }
   });

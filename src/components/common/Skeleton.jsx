@@ -1,22 +1,18 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
+import { useMotionStyle } from '../../hooks/useMotionStyle';
 
-const PULSE_DURATION_MS = 800;
+const PULSE = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
+  animationDuration: 800,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
-/** Pulses the SkeletonBlocks inside it. Reanimated holds it still under reduced motion. */
+/** Pulses the SkeletonBlocks inside it. */
 export function Skeleton({ style, children }) {
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }), [opacity]);
+  const pulseStyle = useMotionStyle(PULSE);
   return (
     <Animated.View accessible role="progressbar" aria-label="Loading" style={[style, pulseStyle]}>
       {children}

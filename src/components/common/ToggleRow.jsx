@@ -1,24 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
+import { useMotionStyle } from '../../hooks/useMotionStyle';
 import { Glyph } from './Glyph';
 import { Caption, ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 18;
+const SLIDE = { transitionProperty: 'transform', transitionDuration: 150 };
 
 // Drawn here because the whole row is the control: a platform switch would nest a second one in it.
 function SwitchIndicator({ isOn }) {
   const { colors } = useTheme();
-  const thumbStyle = useAnimatedStyle(
-    () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }] }),
-    [isOn],
-  );
+  const slideStyle = useMotionStyle(SLIDE);
   const trackColor = isOn ? colors.primary : colors.unknownContainer;
-  const thumbColor = isOn ? colors.onPrimary : colors.unknown;
+  const thumbStyle = {
+    backgroundColor: isOn ? colors.onPrimary : colors.unknown,
+    transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
+  };
   return (
     <View style={[styles.track, { backgroundColor: trackColor }]}>
-      <Animated.View style={[styles.thumb, { backgroundColor: thumbColor }, thumbStyle]} />
+      <Animated.View style={[styles.thumb, thumbStyle, slideStyle]} />
     </View>
   );
 }

@@ -1,25 +1,31 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { FONT_FAMILY } from '../../config/theme';
+import { useMotionStyle } from '../../hooks/useMotionStyle';
 import { Glyph } from '../common/Glyph';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 
 const CORNER_RADIUS = 20;
 const INDICATOR_SIZE = 56;
-const SPRING = { duration: 280, dampingRatio: 0.85 };
+const SLIDE = {
+  transitionProperty: 'transform',
+  transitionDuration: 220,
+  transitionTimingFunction: 'ease-out',
+};
 
 function RaisedIndicator({ icon, centerX }) {
   const { colors } = useTheme();
-  const slideStyle = useAnimatedStyle(
-    () => ({ transform: [{ translateX: withSpring(centerX - INDICATOR_SIZE / 2, SPRING) }] }),
-    [centerX],
-  );
-  const colorStyle = { backgroundColor: colors.primary, borderColor: colors.surfaceVariant };
+  const slideStyle = useMotionStyle(SLIDE);
+  const indicatorStyle = {
+    backgroundColor: colors.primary,
+    borderColor: colors.surfaceVariant,
+    transform: [{ translateX: centerX - INDICATOR_SIZE / 2 }],
+  };
   return (
-    <Animated.View style={[styles.indicator, colorStyle, slideStyle]}>
+    <Animated.View style={[styles.indicator, indicatorStyle, slideStyle]}>
       <Glyph name={icon} color={colors.onPrimary} size={24} />
     </Animated.View>
   );

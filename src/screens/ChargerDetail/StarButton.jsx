@@ -1,15 +1,16 @@
 import { useTheme } from 'react-native-paper';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { GlyphButton } from '../../components/common/GlyphButton';
+import { useMotionStyle } from '../../hooks/useMotionStyle';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useUnstar } from '../../hooks/useUnstar';
 import { selectIsStarred, starCharger } from '../../store/favouritesSlice';
+
+const BOUNCE = {
+  animationName: { '40%': { transform: [{ scale: 1.35 }] } },
+  animationDuration: 300,
+};
 
 export function StarButton({ charger, current }) {
   const { colors } = useTheme();
@@ -17,21 +18,19 @@ export function StarButton({ charger, current }) {
   const dispatch = useDispatch();
   const unstar = useUnstar();
   const isStarred = useSelector(state => selectIsStarred(state, charger.id));
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }), [scale]);
+  const bounceStyle = useMotionStyle(BOUNCE);
 
   function toggleStar() {
     adapters.haptics.tap();
     if (isStarred) {
       unstar(charger.id);
-      return;
+    } else {
+      dispatch(starCharger(charger, current));
     }
-    dispatch(starCharger(charger, current));
-    scale.set(withSequence(withTiming(1.35, { duration: 110 }), withTiming(1, { duration: 180 })));
   }
 
   return (
-    <Animated.View style={scaleStyle}>
+    <Animated.View style={isStarred && bounceStyle}>
       <GlyphButton
         icon={isStarred ? 'star' : 'star-outline'}
         label={isStarred ? 'Unstar' : 'Star'}

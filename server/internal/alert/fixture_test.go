@@ -130,11 +130,9 @@ func (f *fixture) deliverNotifications() error {
 	return alert.DeliverNotifications(f.t.Context(), f.db, f.sender, f.clock)
 }
 
-func (f *fixture) countRows(table string) int64 {
+func (f *fixture) countRows(table string) int {
 	f.t.Helper()
-	var rowCount int64
-	require.NoError(f.t, f.db.Table(table).Count(&rowCount).Error)
-	return rowCount
+	return testenv.CountRows(f.t, f.db, table)
 }
 
 // beginTransaction returns a transaction that is rolled back unless the test commits it.

@@ -119,7 +119,7 @@ func TestLastFreeNeedsSnapshotsAtMost15MinutesApart(t *testing.T) {
 }
 
 func TestLastFreeHasATwoHourCooldown(t *testing.T) {
-	for interval, expectedCount := range map[time.Duration]int64{2*time.Hour - time.Second: 1, 2 * time.Hour: 2} {
+	for interval, expectedCount := range map[time.Duration]int{2*time.Hour - time.Second: 1, 2 * time.Hour: 2} {
 		t.Run(interval.String(), func(t *testing.T) {
 			f := newFixture(t, site{AC: "11"})
 			f.putSubscription(alert.KindLastFree, charger.CurrentAll)
@@ -175,7 +175,7 @@ func TestSubscriptionOfARemovedChargerResumesWhenItReturns(t *testing.T) {
 	f.applySites(site{})
 	f.clock.Advance(4 * 24 * time.Hour)
 	f.applySites(site{})
-	require.EqualValues(t, 1, f.countRows("(SELECT 1 FROM chargers WHERE removed_at IS NOT NULL) AS removed"))
+	require.Equal(t, 1, f.countRows("(SELECT 1 FROM chargers WHERE removed_at IS NOT NULL) AS removed"))
 	require.Empty(t, f.listPending())
 
 	f.applySites(site{AC: "1", ACPrice: "0.65"})

@@ -130,7 +130,7 @@ func TestDeleteExpiredKeepsOnlyWhatIsStillUsed(t *testing.T) {
 
 	require.NoError(t, alert.DeleteExpired(t.Context(), f.db, f.clock.Now()))
 
-	assert.EqualValues(t, 1, f.countRows("subscriptions"))
+	assert.Equal(t, 1, f.countRows("subscriptions"))
 	assert.Equal(t, alert.KindPrice, f.listSubscriptions()[0].Kind)
 	assert.Zero(t, f.countRows("notifications"))
 }

@@ -175,7 +175,7 @@ func TestOutboxFailureClosesWithARetryableCode(t *testing.T) {
 
 	socket.SendAccessToken("a")
 
-	assert.Equal(t, websocket.CloseTryAgainLater, socket.ReadCloseCode())
+	assert.Equal(t, websocket.CloseTryAgainLater, socket.WaitForClose())
 }
 
 func TestInvalidMessagesCloseTheSocket(t *testing.T) {
@@ -198,7 +198,7 @@ func TestInvalidMessagesCloseTheSocket(t *testing.T) {
 				require.NoError(t, socket.WriteMessage(websocket.TextMessage, []byte(message)))
 			}
 
-			assert.Equal(t, testCase.expectedCode, socket.ReadCloseCode())
+			assert.Equal(t, testCase.expectedCode, socket.WaitForClose())
 			r.waitForSocketCount(0)
 		})
 	}
@@ -227,7 +227,7 @@ func TestClientThatMissesAPingIsDropped(t *testing.T) {
 
 	r.clock.Advance(pingInterval)
 
-	assert.Equal(t, websocket.CloseTryAgainLater, socket.ReadCloseCode())
+	assert.Equal(t, websocket.CloseTryAgainLater, socket.WaitForClose())
 	r.waitForSocketCount(0)
 }
 
@@ -251,7 +251,7 @@ func TestSocketThatFallsBehindIsDroppedWithoutDelayingOthers(t *testing.T) {
 
 	assert.Equal(t, id, healthy.ReadMessage().Notification.ID)
 	close(unblock)
-	assert.Equal(t, websocket.CloseTryAgainLater, slow.ReadCloseCode())
+	assert.Equal(t, websocket.CloseTryAgainLater, slow.WaitForClose())
 }
 
 func TestSocketOverTheLimitIsRefused(t *testing.T) {
@@ -262,7 +262,7 @@ func TestSocketOverTheLimitIsRefused(t *testing.T) {
 
 	socket := testenv.DialSocket(t, r.url)
 
-	assert.Equal(t, websocket.CloseTryAgainLater, socket.ReadCloseCode())
+	assert.Equal(t, websocket.CloseTryAgainLater, socket.WaitForClose())
 }
 
 func TestDisconnectedClientFreesItsSlot(t *testing.T) {
@@ -281,7 +281,7 @@ func TestCloseDisconnectsEverySocketAndRefusesNewOnes(t *testing.T) {
 	r.hub.Close()
 
 	assert.Zero(t, r.hub.GetSocketCount())
-	assert.Equal(t, websocket.CloseGoingAway, socket.ReadCloseCode())
+	assert.Equal(t, websocket.CloseGoingAway, socket.WaitForClose())
 	require.ErrorContains(t, r.hub.CheckCapacity(), "shutting down")
 }
 
@@ -293,7 +293,7 @@ func TestClientsMustReconnectAfterRedisReturns(t *testing.T) {
 	redis.Stop()
 	redis.Start()
 
-	assert.Equal(t, websocket.CloseServiceRestart, socket.ReadCloseCode())
+	assert.Equal(t, websocket.CloseServiceRestart, socket.WaitForClose())
 }
 
 func TestHubStartedWithoutRedisSubscribesWhenItReturns(t *testing.T) {
@@ -302,7 +302,7 @@ func TestHubStartedWithoutRedisSubscribesWhenItReturns(t *testing.T) {
 	r := startReplica(t, redis)
 	earlySocket := r.openSocket()
 	redis.Start()
-	earlySocket.ReadCloseCode()
+	earlySocket.WaitForClose()
 	r.waitForSocketCount(0)
 	socket := r.openSocket()
 

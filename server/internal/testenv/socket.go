@@ -56,8 +56,8 @@ func (s *Socket) ReadMessage() oapi.ServerMessage {
 	return message
 }
 
-// ReadCloseCode discards messages until the server closes the socket, and returns the close code.
-func (s *Socket) ReadCloseCode() int {
+// WaitForClose discards messages until the server closes the socket, and returns the close code.
+func (s *Socket) WaitForClose() int {
 	s.t.Helper()
 	for {
 		if _, err := s.readFrame(); err != nil {

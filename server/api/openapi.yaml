@@ -5,6 +5,9 @@ info:
   description: >
     Availability, patterns and prices of Singapore's public EV chargers. No route accepts coordinates.
     Public reads need no token and are served with gzip and an ETag. Rates are SGD per kWh including GST.
+    A request body is at most 16 KiB (413 `body_too_large`), and writes are rate-limited (429 `rate_limited`
+    with Retry-After). Without the database, /chargers, /live-status and /network keep serving the last snapshot,
+    and every route that needs it responds 503 `unavailable`.
     Weekday 0 is Sunday; weekdays, hours and buckets are in Singapore time.
 paths:
   /chargers:

@@ -125,7 +125,7 @@ func TestSIGTERMClosesSocketsAsGoingAway(t *testing.T) {
 
 	server.beginDrain(t)
 
-	assert.Equal(t, websocket.CloseGoingAway, socket.ReadCloseCode())
+	assert.Equal(t, websocket.CloseGoingAway, socket.WaitForClose())
 	assert.NoError(t, server.Wait())
 }
 

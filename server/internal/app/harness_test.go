@@ -34,7 +34,7 @@ var (
 
 // deployment holds what replicas share. Its feed starts with fullSite at firstSlot.
 type deployment struct {
-	t *testing.T
+	t testing.TB
 	// db bypasses databaseProxy, through which the replicas connect.
 	db            *gorm.DB
 	databaseProxy *testenv.Proxy
@@ -51,7 +51,7 @@ type replica struct {
 	sender *pushfake.Sender
 }
 
-func newDeployment(t *testing.T, extraEnvironment map[string]string) *deployment {
+func newDeployment(t testing.TB, extraEnvironment map[string]string) *deployment {
 	t.Helper()
 	databaseURL := testenv.CreateDatabase(t)
 	d := &deployment{

@@ -4,6 +4,8 @@ import (
 	"context"
 	"encoding/binary"
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -22,95 +24,85 @@ func getWeekPeriod(instant time.Time) period {
 	return period(int(weekday)*BucketCount + bucket)
 }
 
-// blockSize is the number of chargers in a row of occupancy_sums. It keeps a row below the TOAST threshold.
-const blockSize = 32
+// A block is a row of occupancy_sums: the sums of blockSize consecutive charger numbers, each in the order of currents.
+// blockSize keeps a row below the TOAST threshold.
+const (
+	blockSize        = 32
+	sumByteCount     = 8
+	chargerByteCount = len(currents) * sumByteCount
+)
 
-// storedSum is a Sum of one charger and period. It holds 38,000 samples; 7 days of polls are 2,016.
-type storedSum struct {
-	OccupancyUnits int32
-	SampleCount    int32
+// chargerSums is one charger's part of a block. A sum is two little-endian uint32 values, OccupancyUnits and
+// SampleCount, and holds 77,000 samples; 7 days of polls are 2,016.
+type chargerSums []byte
+
+func (c chargerSums) getSum(currentIndex int) Sum {
+	data := c[currentIndex*sumByteCount:]
+	return Sum{OccupancyUnits: int64(binary.LittleEndian.Uint32(data)), SampleCount: int64(binary.LittleEndian.Uint32(data[4:]))}
 }
 
-func (s storedSum) toSum() Sum {
-	return Sum{OccupancyUnits: int64(s.OccupancyUnits), SampleCount: int64(s.SampleCount)}
+func (c chargerSums) setSum(currentIndex int, sum Sum) {
+	data := c[currentIndex*sumByteCount:]
+	binary.LittleEndian.PutUint32(data, uint32(sum.OccupancyUnits))
+	binary.LittleEndian.PutUint32(data[4:], uint32(sum.SampleCount))
 }
 
-// chargerSums holds one charger's sums for one period, in the order of currents.
-type chargerSums [len(currents)]storedSum
-
-// A block is stored as its little-endian memory layout.
-type block [blockSize]chargerSums
-
-// locateCharger returns the block of a charger and the position of its sums in the encoded block.
-func locateCharger(chargerNumber int32) (blockIndex int32, byteOffset, byteCount int) {
-	byteCount = binary.Size(chargerSums{})
-	return chargerNumber / blockSize, int(chargerNumber%blockSize) * byteCount, byteCount
+func locateCharger(chargerNumber int32) (blockIndex int32, byteOffset int) {
+	return chargerNumber / blockSize, int(chargerNumber%blockSize) * chargerByteCount
 }
 
-// periodSums holds every charger's sums for one period, by block index.
-type periodSums map[int32]*block
+// periodSums holds the blocks of one period, by block index.
+type periodSums map[int32][]byte
 
-// applySamples adds samples if sign is 1, and subtracts them if it is -1.
-func (p periodSums) applySamples(samples []sample.Sample, sign int32) {
+// applySamples combines each charger's sums with its sample. combine is Sum.Add or Sum.subtract.
+func (p periodSums) applySamples(samples []sample.Sample, combine func(Sum, Sum) Sum) {
 	for _, chargerSample := range samples {
-		blockIndex := chargerSample.ChargerNumber / blockSize
-		if p[blockIndex] == nil {
-			p[blockIndex] = new(block)
+		blockIndex, byteOffset := locateCharger(chargerSample.ChargerNumber)
+		block, exists := p[blockIndex]
+		if !exists {
+			block = make([]byte, blockSize*chargerByteCount)
+			p[blockIndex] = block
 		}
-		sums := &p[blockIndex][chargerSample.ChargerNumber%blockSize]
+		sums := chargerSums(block[byteOffset:])
 		for currentIndex, current := range currents {
-			sum := NewSum(chargerSample.Status.GetCounts(current))
-			sums[currentIndex].OccupancyUnits += sign * int32(sum.OccupancyUnits)
-			sums[currentIndex].SampleCount += sign * int32(sum.SampleCount)
+			sums.setSum(currentIndex, combine(sums.getSum(currentIndex), NewSum(chargerSample.Status.GetCounts(current))))
 		}
 	}
 }
 
-func (p periodSums) getNationalSum(currentIndex int) Sum {
-	var national Sum
-	for _, blockSums := range p {
-		for _, sums := range blockSums {
-			national = national.Add(sums[currentIndex].toSum())
+// iterateChargers yields the number and sums of every charger in the blocks.
+func (p periodSums) iterateChargers(yield func(int32, chargerSums) bool) {
+	for blockIndex, block := range p {
+		for number := blockIndex * blockSize; number < (blockIndex+1)*blockSize; number++ {
+			if _, byteOffset := locateCharger(number); !yield(number, block[byteOffset:]) {
+				return
+			}
 		}
 	}
-	return national
 }
 
 func loadPeriod(ctx context.Context, db *gorm.DB, key period) (periodSums, error) {
-	var rows []struct {
-		BlockIndex int32
-		Sums       []byte
-	}
-	err := db.WithContext(ctx).Raw("SELECT block_index, sums FROM occupancy_sums WHERE period = ?", key).Scan(&rows).Error
-	if err != nil {
+	sums := periodSums{}
+	var blockIndex int32
+	var block []byte
+	query := db.WithContext(ctx).Raw("SELECT block_index, sums FROM occupancy_sums WHERE period = ?", key)
+	if err := scanRows(query, []any{&blockIndex, &block}, func() { sums[blockIndex] = block }); err != nil {
 		return nil, fmt.Errorf("load occupancy sums of period %d: %w", key, err)
-	}
-	sums := make(periodSums, len(rows))
-	for _, row := range rows {
-		sums[row.BlockIndex] = new(block)
-		if _, err := binary.Decode(row.Sums, binary.LittleEndian, sums[row.BlockIndex]); err != nil {
-			return nil, fmt.Errorf("decode block %d of period %d: %w", row.BlockIndex, key, err)
-		}
 	}
 	return sums, nil
 }
 
 func savePeriod(ctx context.Context, db *gorm.DB, key period, sums periodSums) error {
-	var blockIndexes []int32
-	var encodedBlocks [][]byte
-	for blockIndex, blockSums := range sums {
-		data, err := binary.Append(nil, binary.LittleEndian, blockSums)
-		if err != nil {
-			return fmt.Errorf("encode block %d of period %d: %w", blockIndex, key, err)
-		}
-		blockIndexes = append(blockIndexes, blockIndex)
-		encodedBlocks = append(encodedBlocks, data)
+	blockIndexes := slices.Sorted(maps.Keys(sums))
+	blocks := make([][]byte, len(blockIndexes))
+	for index, blockIndex := range blockIndexes {
+		blocks[index] = sums[blockIndex]
 	}
 	err := db.WithContext(ctx).Exec(`
 		INSERT INTO occupancy_sums (period, block_index, sums)
 		SELECT $1, * FROM unnest($2::integer[], $3::bytea[])
 		ON CONFLICT (block_index, period) DO UPDATE SET sums = excluded.sums`,
-		key, blockIndexes, encodedBlocks).Error
+		key, blockIndexes, blocks).Error
 	if err != nil {
 		return fmt.Errorf("save occupancy sums of period %d: %w", key, err)
 	}
@@ -118,16 +110,39 @@ func savePeriod(ctx context.Context, db *gorm.DB, key period, sums periodSums) e
 }
 
 func saveNationalSums(ctx context.Context, db *gorm.DB, key period, sums periodSums) error {
-	for currentIndex, current := range currents {
-		national := sums.getNationalSum(currentIndex)
-		err := db.WithContext(ctx).Exec(`
-			INSERT INTO national_occupancy_sums (current, period, occupancy_units, sample_count) VALUES (?, ?, ?, ?)
-			ON CONFLICT (current, period) DO UPDATE
-			SET occupancy_units = excluded.occupancy_units, sample_count = excluded.sample_count`,
-			current, key, national.OccupancyUnits, national.SampleCount).Error
-		if err != nil {
-			return fmt.Errorf("save national occupancy sum of period %d: %w", key, err)
+	var occupancyUnits, sampleCounts [len(currents)]int64
+	for _, sumsOfCharger := range sums.iterateChargers {
+		for currentIndex := range currents {
+			sum := sumsOfCharger.getSum(currentIndex)
+			occupancyUnits[currentIndex] += sum.OccupancyUnits
+			sampleCounts[currentIndex] += sum.SampleCount
 		}
 	}
+	err := db.WithContext(ctx).Exec(`
+		INSERT INTO national_occupancy_sums (period, current, occupancy_units, sample_count)
+		SELECT $1, * FROM unnest($2::text[], $3::bigint[], $4::bigint[])
+		ON CONFLICT (current, period) DO UPDATE
+		SET occupancy_units = excluded.occupancy_units, sample_count = excluded.sample_count`,
+		key, currents[:], occupancyUnits[:], sampleCounts[:]).Error
+	if err != nil {
+		return fmt.Errorf("save national occupancy sums of period %d: %w", key, err)
+	}
 	return nil
+}
+
+// scanRows scans each row into destinations and calls onRow. It avoids the per-row reflection of GORM's Scan,
+// which would dominate the time to read a charger's 336 rows.
+func scanRows(query *gorm.DB, destinations []any, onRow func()) error {
+	rows, err := query.Rows()
+	if err != nil {
+		return err
+	}
+	defer rows.Close()
+	for rows.Next() {
+		if err := rows.Scan(destinations...); err != nil {
+			return err
+		}
+		onRow()
+	}
+	return rows.Err()
 }

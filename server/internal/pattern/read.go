@@ -2,7 +2,6 @@ package pattern
 
 import (
 	"context"
-	"encoding/binary"
 	"fmt"
 
 	"gorm.io/gorm"
@@ -28,44 +27,37 @@ func Get(ctx context.Context, db *gorm.DB, chargerID string, current charger.Cur
 
 // GetWeeks returns a charger's sums over Window. They are all zero for a charger without samples.
 func GetWeeks(ctx context.Context, db *gorm.DB, chargerNumber int32) (*Weeks, error) {
-	var rows []struct {
-		Period period
-		Sums   []byte
-	}
-	blockIndex, byteOffset, byteCount := locateCharger(chargerNumber)
-	err := db.WithContext(ctx).Raw(
-		"SELECT period, substr(sums, ? + 1, ?) AS sums FROM occupancy_sums WHERE block_index = ? AND period < ?",
-		byteOffset, byteCount, blockIndex, recentPeriod).Scan(&rows).Error
+	blockIndex, byteOffset := locateCharger(chargerNumber)
+	query := db.WithContext(ctx).Raw(
+		"SELECT period, substr(sums, ? + 1, ?) FROM occupancy_sums WHERE block_index = ? AND period < ?",
+		byteOffset, chargerByteCount, blockIndex, recentPeriod)
+	var weeks Weeks
+	var key int64
+	var data []byte
+	err := scanRows(query, []any{&key, &data}, func() {
+		for currentIndex := range weeks {
+			weeks[currentIndex][key/BucketCount][key%BucketCount] = chargerSums(data).getSum(currentIndex)
+		}
+	})
 	if err != nil {
 		return nil, fmt.Errorf("get occupancy sums of charger number %d: %w", chargerNumber, err)
-	}
-	var weeks Weeks
-	for _, row := range rows {
-		var sums chargerSums
-		if _, err := binary.Decode(row.Sums, binary.LittleEndian, &sums); err != nil {
-			return nil, fmt.Errorf("decode block %d of period %d: %w", blockIndex, row.Period, err)
-		}
-		for currentIndex, sum := range sums {
-			weeks[currentIndex][row.Period/BucketCount][row.Period%BucketCount] = sum.toSum()
-		}
 	}
 	return &weeks, nil
 }
 
 // GetNationalWeeks returns the sums of all chargers over Window.
 func GetNationalWeeks(ctx context.Context, db *gorm.DB) (*Weeks, error) {
-	var rows []struct {
-		Current charger.Current
-		Period  period
-		Sum
-	}
-	err := db.WithContext(ctx).Raw("SELECT * FROM national_occupancy_sums WHERE period < ?", recentPeriod).Scan(&rows).Error
+	query := db.WithContext(ctx).Raw(
+		"SELECT current, period, occupancy_units, sample_count FROM national_occupancy_sums WHERE period < ?", recentPeriod)
+	var weeks Weeks
+	var current string
+	var key int64
+	var sum Sum
+	err := scanRows(query, []any{&current, &key, &sum.OccupancyUnits, &sum.SampleCount}, func() {
+		weeks.GetWeek(charger.Current(current))[key/BucketCount][key%BucketCount] = sum
+	})
 	if err != nil {
 		return nil, fmt.Errorf("get national occupancy sums: %w", err)
-	}
-	var weeks Weeks
-	for _, row := range rows {
-		weeks.GetWeek(row.Current)[row.Period/BucketCount][row.Period%BucketCount] = row.Sum
 	}
 	return &weeks, nil
 }
@@ -77,14 +69,11 @@ func GetRecentSums(ctx context.Context, db *gorm.DB) (map[int32]Sum, error) {
 	if err != nil {
 		return nil, err
 	}
-	currentIndex := getCurrentIndex(charger.CurrentAll)
-	sums := make(map[int32]Sum, len(blocks)*blockSize)
-	for blockIndex, blockSums := range blocks {
-		for offset := range blockSums {
-			if sum := blockSums[offset][currentIndex]; sum.SampleCount > 0 {
-				sums[blockIndex*blockSize+int32(offset)] = sum.toSum()
-			}
+	recentSums := make(map[int32]Sum, len(blocks)*blockSize)
+	for number, sums := range blocks.iterateChargers {
+		if sum := sums.getSum(getCurrentIndex(charger.CurrentAll)); sum.SampleCount > 0 {
+			recentSums[number] = sum
 		}
 	}
-	return sums, nil
+	return recentSums, nil
 }

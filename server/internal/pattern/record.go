@@ -78,7 +78,7 @@ func (u *sumUpdate) subtractExpiredSets(ctx context.Context) error {
 			if err != nil {
 				return err
 			}
-			if err := u.applySet(ctx, window, set, -1); err != nil {
+			if err := u.applySet(ctx, window, set, Sum.subtract); err != nil {
 				return err
 			}
 		}
@@ -91,14 +91,14 @@ func (u *sumUpdate) addSet(ctx context.Context, set sample.Set) error {
 		if u.end.Sub(set.TakenAt) >= window.duration {
 			continue
 		}
-		if err := u.applySet(ctx, window, set, 1); err != nil {
+		if err := u.applySet(ctx, window, set, Sum.Add); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func (u *sumUpdate) applySet(ctx context.Context, window window, set sample.Set, sign int32) error {
+func (u *sumUpdate) applySet(ctx context.Context, window window, set sample.Set, combine func(Sum, Sum) Sum) error {
 	key := window.getPeriod(set.TakenAt)
 	if u.periods[key] == nil {
 		sums, err := loadPeriod(ctx, u.db, key)
@@ -107,6 +107,6 @@ func (u *sumUpdate) applySet(ctx context.Context, window window, set sample.Set,
 		}
 		u.periods[key] = sums
 	}
-	u.periods[key].applySamples(set.Samples, sign)
+	u.periods[key].applySamples(set.Samples, combine)
 	return nil
 }

@@ -40,6 +40,10 @@ func (s Sum) Add(other Sum) Sum {
 	return Sum{OccupancyUnits: s.OccupancyUnits + other.OccupancyUnits, SampleCount: s.SampleCount + other.SampleCount}
 }
 
+func (s Sum) subtract(other Sum) Sum {
+	return Sum{OccupancyUnits: s.OccupancyUnits - other.OccupancyUnits, SampleCount: s.SampleCount - other.SampleCount}
+}
+
 // GetMean returns the mean occupancy from 0 to 1, or 0 without samples.
 func (s Sum) GetMean() float64 {
 	if s.SampleCount == 0 {

@@ -7,6 +7,7 @@ const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 /** Returns one line for each element of the app that violates a WCAG AA rule. */
 export async function findAccessibilityViolations(page) {
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     .withTags(WCAG_TAGS)
     .disableRules(BROWSER_ONLY_RULES)
     .exclude('#system-overlay')

@@ -9,7 +9,7 @@ const VIEWPORTS = [
 ];
 const COLOR_SCHEMES = ['light', 'dark'];
 const MAX_HEIGHT = 4000;
-const MAX_CAPTURE_COUNT = 6;
+const STABILITY_LIMITS = { stableFrameCount: 10, maxFrameCount: 120 };
 
 function measureScrollOverflow() {
   const overflows = [...document.querySelectorAll('#root *')]
@@ -21,20 +21,20 @@ function measureScrollOverflow() {
 
 // The app scrolls inside a view, so Playwright's fullPage option would capture only the viewport.
 async function expandViewport(page, { width, height }) {
+  await page.evaluate(waitUntilStable, STABILITY_LIMITS);
   const overflow = await page.evaluate(measureScrollOverflow);
   await page.setViewportSize({ width, height: Math.min(height + overflow, MAX_HEIGHT) });
 }
 
-/** Captures until two frames are equal. A spinner never settles, so the attempts are limited. */
-async function captureStableFrame(page, path) {
-  let previousFrame;
-  for (let count = 0; count < MAX_CAPTURE_COUNT; count++) {
-    const frame = await page.screenshot({ path });
-    if (previousFrame?.equals(frame)) {
-      return;
-    }
-    previousFrame = frame;
+/** Runs in the page. A spinner never stops changing, so `maxFrameCount` limits the wait. */
+async function waitUntilStable({ stableFrameCount, maxFrameCount }) {
+  let unchangedFrameCount = 0;
+  const observer = new MutationObserver(() => (unchangedFrameCount = 0));
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  for (let count = 0; count < maxFrameCount && unchangedFrameCount++ < stableFrameCount; count++) {
+    await new Promise(requestAnimationFrame);
   }
+  observer.disconnect();
 }
 
 /**
@@ -53,7 +53,8 @@ export function defineScene(name, arrange, { isFullHeight = false } = {}) {
       await page.mouse.move(0, 0);
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
-        await captureStableFrame(page, `${OUTPUT_DIRECTORY}/${title}-${colorScheme}.png`);
+        await page.evaluate(waitUntilStable, STABILITY_LIMITS);
+        await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${title}-${colorScheme}.png` });
         await device.checkAccessibility();
       }
     });

@@ -10,6 +10,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -87,6 +88,26 @@ func (s devServer) pollCharger(id string) oapi.ChargerDetail {
 	return testenv.DecodeJSON[oapi.ChargerDetail](s.t, s.api.Get("/chargers/"+id), http.StatusOK)
 }
 
+// enableDigest registers an install and returns its access token.
+func (s devServer) enableDigest(email string) string {
+	s.t.Helper()
+	session := testenv.DecodeJSON[oapi.DeviceSession](s.t, s.api.Send(testenv.Request{
+		Method: http.MethodPost,
+		Path:   "/devices",
+		Body: map[string]string{
+			"installId": uuid.NewString(), "secret": uuid.NewString(), "pushToken": uuid.NewString(), "platform": "ios", "version": "1.0",
+		},
+	}), http.StatusOK)
+	response := s.api.Send(testenv.Request{
+		Method:      http.MethodPut,
+		Path:        "/digest",
+		AccessToken: session.AccessToken,
+		Body:        fmt.Sprintf(`{"enabled":true,"topics":["newChargers"],"email":%q}`, email),
+	})
+	require.Equal(s.t, http.StatusOK, response.StatusCode)
+	return session.AccessToken
+}
+
 func TestChargersAreReadyWhenTheControlAPIListens(t *testing.T) {
 	server := startDevServer(t)
 
@@ -140,24 +161,22 @@ func TestAPIFaultFailsRequestsUntilItIsSwitchedOff(t *testing.T) {
 
 func TestMailIsRecorded(t *testing.T) {
 	server := startDevServer(t)
-	session := testenv.DecodeJSON[oapi.DeviceSession](t, server.api.Send(testenv.Request{
-		Method: http.MethodPost,
-		Path:   "/devices",
-		Body: map[string]string{
-			"installId": uuid.NewString(), "secret": uuid.NewString(), "pushToken": uuid.NewString(), "platform": "ios", "version": "1.0",
-		},
-	}), http.StatusOK)
 
-	server.api.Send(testenv.Request{
-		Method:      http.MethodPut,
-		Path:        "/digest",
-		AccessToken: session.AccessToken,
-		Body:        `{"enabled":true,"topics":["newChargers"],"email":"driver@example.test"}`,
-	})
+	server.enableDigest("driver@example.test")
 
 	testenv.WaitUntil(t, "the confirmation mail is listed", func() bool {
 		return strings.Contains(server.sendControl(http.MethodGet, "/mail", ""), `"to":"driver@example.test"`)
 	})
+}
+
+func TestDigestIsSentOnDemand(t *testing.T) {
+	server := startDevServer(t)
+	accessToken := server.enableDigest("")
+
+	server.sendControl(http.MethodPost, "/digest", "")
+
+	response := server.api.Send(testenv.Request{Method: http.MethodGet, Path: "/notifications", AccessToken: accessToken})
+	assert.Len(t, testenv.DecodeJSON[oapi.NotificationList](t, response, http.StatusOK).Notifications, 1)
 }
 
 func TestUnreachableServiceIsReportedInOneLine(t *testing.T) {
@@ -176,13 +195,13 @@ func TestUnreachableServiceIsReportedInOneLine(t *testing.T) {
 }
 
 func TestMissingDatabaseIsCreated(t *testing.T) {
-	db := testenv.OpenDatabase(t)
-	databaseURL := testenv.CreateDatabase(t)
-	name := databaseURL[strings.LastIndex(databaseURL, "/")+1:]
-	name, _, _ = strings.Cut(name, "?")
+	db, databaseURL := testenv.OpenDatabase(t), testenv.CreateDatabase(t)
+	config, err := pgx.ParseConfig(databaseURL)
+	require.NoError(t, err)
+	name := config.Database
 	require.NoError(t, db.Exec("DROP DATABASE "+name).Error)
 
-	err := createMissingDatabase(t.Context(), databaseURL)
+	err = createMissingDatabase(t.Context(), databaseURL)
 
 	require.NoError(t, err)
 	var databaseCount int64

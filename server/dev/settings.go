@@ -6,6 +6,8 @@ import (
 	"net/url"
 
 	"github.com/caarlos0/env/v11"
+
+	"kosong/dev/simulation"
 )
 
 const (
@@ -36,9 +38,10 @@ type settings struct {
 // loadSettings treats an empty variable as unset.
 func loadSettings(environment map[string]string) (settings, error) {
 	s, err := env.ParseAsWithOptions[settings](env.Options{Environment: environment})
-	if err != nil {
-		// ChargerCount is the only field that can fail to parse.
-		return settings{}, fmt.Errorf("DEV_CHARGER_COUNT %q is not an integer", environment["DEV_CHARGER_COUNT"])
+	// ChargerCount is the only field that can fail to parse.
+	if err != nil || s.ChargerCount < simulation.MinChargerCount || s.ChargerCount > simulation.MaxChargerCount {
+		return settings{}, fmt.Errorf("DEV_CHARGER_COUNT %q is not an integer from %d to %d",
+			environment["DEV_CHARGER_COUNT"], simulation.MinChargerCount, simulation.MaxChargerCount)
 	}
 	if s.SnapshotDirectory != "" && s.AccountKey != "" {
 		return settings{}, errors.New("LTA_SNAPSHOT_DIR and LTA_ACCOUNT_KEY select different data sources; set only one")

@@ -33,6 +33,7 @@ func TestEmptyVariableCountsAsUnset(t *testing.T) {
 func TestInvalidSettingIsNamed(t *testing.T) {
 	for expectedMessage, environment := range map[string]map[string]string{
 		`DEV_CHARGER_COUNT "many" is not an integer`: {"DEV_CHARGER_COUNT": "many"},
+		"from 20 to 40000":                           {"DEV_CHARGER_COUNT": "5"},
 		"POSTGRES_URL is not a postgres:// URL":      {"POSTGRES_URL": "127.0.0.1:5432"},
 		"set only one":                               {"LTA_SNAPSHOT_DIR": "files", "LTA_ACCOUNT_KEY": "key"},
 	} {

@@ -3,7 +3,7 @@ import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
 export const GUTTER = 16;
 export const MIN_TOUCH_SIZE = 44;
-export const RADIUS = { header: 28, card: 16, button: 14, tag: 8 };
+export const RADIUS = { header: 28, card: 16, button: 14, tabBar: 20, tag: 8 };
 
 /** The height of content that the tab bar and its raised indicator cover. */
 export const TAB_BAR_OVERLAP = 36;
@@ -48,6 +48,8 @@ const sharedColors = {
   headerContainer: 'rgba(255, 255, 255, 0.12)',
   headerOrnament: 'rgba(255, 255, 255, 0.07)',
   headerFull: '#FF8A80',
+  pin: { free: '#1B7A34', full: '#BA1A1A', unknown: '#5A6072' },
+  onPin: '#FFFFFF',
 };
 
 const lightColors = {

@@ -7,6 +7,7 @@ import { startDeviceMonitor } from './deviceMonitor';
 import { startFavouritePrefetch } from './favouritePrefetch';
 import { startFavouriteSync } from './favouriteSync';
 import { startGeofenceRegistration } from './geofenceRegistration';
+import { startLiveUpdates } from './liveUpdates';
 import { createResponseCache } from './responseCache';
 
 /**
@@ -25,6 +26,7 @@ export function createRuntime(adapters) {
     queries: createQueries(createPublicApi(httpClient), responseCache),
   };
   startDeviceMonitor(runtime);
+  startLiveUpdates(runtime);
   startFavouriteSync(runtime);
   startFavouritePrefetch(runtime);
   startGeofenceRegistration(runtime);

@@ -5,6 +5,7 @@ import { MINUTE_MS } from '../../src/config/constants';
 import { createRuntime } from '../../src/services/runtime';
 import { createEmitter } from '../../src/utils/emitter';
 import { createFakeCloud } from '../fakes/fakeCloud';
+import { FakeMapView } from '../fakes/FakeMapView';
 import { createFakeStorageFactory } from '../fakes/fakeStorage';
 import { SNAPSHOT_TIME } from './builders';
 
@@ -47,6 +48,7 @@ export function createPhone({
     ...createFakeAdapters({ createStorage, showPrompt, openSettings: jest.fn() }),
     apiUrl: 'http://kosong.test',
     favouriteStore: cloud.createFavouriteStore(),
+    MapView: FakeMapView,
     haptics: { tap: jest.fn() },
     showPrompt,
   };

@@ -1,5 +1,6 @@
 import { format } from 'node:util';
 import { setUpTests } from 'react-native-reanimated';
+import { FakeWebSocket } from '../fakes/fakeWebSocket';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -7,6 +8,12 @@ jest.mock(
 );
 
 setUpTests();
+
+global.WebSocket = FakeWebSocket;
+
+beforeEach(() => {
+  FakeWebSocket.instances = [];
+});
 
 // Both come from inside @gorhom/bottom-sheet: it passes dependency arrays to Reanimated for its
 // web build, and it looks up a native view handle, which the test renderer does not have.

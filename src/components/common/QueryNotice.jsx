@@ -3,14 +3,32 @@ import { useFreshness } from '../../hooks/useFreshness';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { Notice } from './Notice';
 
+const getRetryAction = query => ({
+  label: query.isFetching ? 'Trying…' : 'Retry',
+  onPress: () => query.refetch(),
+});
+
+/** Why a query has no data, for a screen that stays usable without it. */
+export function QueryErrorNotice({ query, style }) {
+  if (query.data || !query.error) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="alert-circle-outline"
+      tone="full"
+      message={describeError(query.error)}
+      action={getRetryAction(query)}
+      style={style}
+    />
+  );
+}
+
 /** The offline banner, retry row or stale warning above cached content, when one applies. */
 export function QueryNotice({ query, takenAt, style }) {
   const isOffline = useIsOffline(query);
   const { time, staleTime } = useFreshness(takenAt);
-  const noticeProps = {
-    style,
-    action: { label: query.isFetching ? 'Trying…' : 'Retry', onPress: () => query.refetch() },
-  };
+  const noticeProps = { style, action: getRetryAction(query) };
   if (!query.data) {
     return null;
   }

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
-import { FONT_FAMILY } from '../../config/theme';
+import { FONT_FAMILY, RADIUS } from '../../config/theme';
 import { useMotionStyle } from '../../hooks/useMotionStyle';
 import { Glyph } from '../common/Glyph';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 
-const CORNER_RADIUS = 20;
 const INDICATOR_SIZE = 56;
 const SLIDE = {
   transitionProperty: 'transform',
@@ -89,9 +88,9 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     // The screen shows behind the rounded corners.
-    marginTop: -CORNER_RADIUS,
-    borderTopLeftRadius: CORNER_RADIUS,
-    borderTopRightRadius: CORNER_RADIUS,
+    marginTop: -RADIUS.tabBar,
+    borderTopLeftRadius: RADIUS.tabBar,
+    borderTopRightRadius: RADIUS.tabBar,
   },
   tab: { flex: 1, alignItems: 'center', gap: 4, paddingTop: 12, paddingBottom: 6 },
   unselectedLabel: { fontFamily: FONT_FAMILY.semiBold },

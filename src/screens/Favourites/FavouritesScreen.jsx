@@ -1,13 +1,11 @@
 import { RefreshControl, ScrollView } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { describeError } from '../../api/errors';
 import { ChargerListSkeleton } from '../../components/charger/ChargerListSkeleton';
 import { ChargerRow } from '../../components/charger/ChargerRow';
 import { EmptyState } from '../../components/common/EmptyState';
 import { GlyphButton } from '../../components/common/GlyphButton';
-import { Notice } from '../../components/common/Notice';
-import { QueryNotice } from '../../components/common/QueryNotice';
+import { QueryErrorNotice, QueryNotice } from '../../components/common/QueryNotice';
 import { SurfaceCard } from '../../components/common/SectionCard';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { CARD_STACK_STYLE, ScreenView } from '../../components/layout/ScreenView';
@@ -59,15 +57,8 @@ function FavouriteCards({ query, listed, unlisted, staleTime }) {
   }
   return (
     <>
-      {query.data ? (
-        <QueryNotice query={query} takenAt={query.data.takenAt} />
-      ) : (
-        <Notice
-          icon="alert-circle-outline"
-          message={describeError(query.error)}
-          action={{ label: 'Retry', onPress: () => query.refetch() }}
-        />
-      )}
+      <QueryErrorNotice query={query} />
+      <QueryNotice query={query} takenAt={query.data?.takenAt} />
       {listed.map(({ favourite, charger, current }, index) => (
         <SurfaceCard key={charger.id} role="group" aria-label={charger.name}>
           <ChargerRow

@@ -1,0 +1,63 @@
+import {
+  findCharger,
+  getChargerRows,
+  openChargerDetail,
+  openChargerList,
+} from './support/chargers.mjs';
+import { expect, test } from './support/fixtures.mjs';
+import { openTab } from './support/map.mjs';
+
+const METERS_PER_DEGREE = 111_195;
+// Singapore lies at 1.2 to 1.5 degrees north and 103.6 to 104.1 degrees east.
+const COORDINATE = /\b(1\.[2-4]\d{2,}|10[34]\.\d{2,})/;
+
+const isInTheEast = ({ region }) => region === 'East';
+
+async function starCharger(device, charger) {
+  await openChargerDetail(device, charger);
+  await device.page.getByRole('button', { name: 'Star', exact: true }).click();
+  await device.page.getByRole('button', { name: 'Back' }).click();
+}
+
+test('acceptance 9: a star on one device appears on another', async ({
+  device,
+  createDevice,
+  server,
+}) => {
+  const charger = await findCharger(server, isInTheEast);
+  const otherDevice = await createDevice();
+  await openChargerList(otherDevice);
+  await openTab(otherDevice.page, 'Favourites');
+
+  await starCharger(device, charger);
+
+  await expect(otherDevice.page.getByRole('group', { name: charger.name })).toBeVisible();
+});
+
+test('acceptance 12: arriving 200 m from a favourite alerts locally and sends nothing', async ({
+  device,
+  server,
+}) => {
+  const { page } = device;
+  const charger = await findCharger(server, isInTheEast);
+  await starCharger(device, charger);
+  await openTab(page, 'Favourites');
+  await page.getByRole('switch', { name: 'When I arrive nearby' }).click();
+  await device.answerPrompt('allow');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await device.answerPrompt('allow');
+  await expect(page.getByRole('switch', { name: 'When I arrive nearby' })).toBeChecked();
+  const requestCount = device.traffic.length;
+
+  await device.setPosition({ lat: charger.lat + 200 / METERS_PER_DEGREE, lng: charger.lng });
+
+  await expect
+    .poll(device.listNotifications)
+    .toMatchObject([{ title: `You're near ${charger.name}` }]);
+  await expect(getChargerRows(page).last()).toHaveAccessibleName(/, 200 m, /);
+  // A scheduled snapshot may refresh the live status at any time, wherever the phone is.
+  expect(device.traffic.slice(requestCount).filter(({ path }) => path !== '/live-status')).toEqual(
+    [],
+  );
+  expect(JSON.stringify(device.traffic)).not.toMatch(COORDINATE);
+});

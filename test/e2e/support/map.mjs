@@ -1,0 +1,18 @@
+import { openChargerList } from './chargers.mjs';
+
+export const getMarkers = page => page.getByTestId('map').getByRole('button');
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export async function openMap(device) {
+  await openChargerList(device);
+  await openTab(device.page, 'Map');
+  await getMarkers(device.page).first().waitFor();
+}
+
+/** Opens the map as a user who is at `position` and has granted the location permission. */
+export async function openMapAt(device, { lat, lng }) {
+  await device.setPermission('location', 'granted');
+  await device.setPosition({ lat, lng });
+  await openMap(device);
+}

@@ -18,7 +18,7 @@ import (
 // Eight weeks of five-minute samples hold 1.5 million pairs. These limits per band bound the time and memory.
 const (
 	maxTrainingPairCount = 100
-	maxScoredPairCount   = 1000
+	maxScoredPairCount   = 500
 )
 
 const minTrainingCaseCount = 500

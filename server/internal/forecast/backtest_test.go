@@ -94,7 +94,7 @@ func TestBacktestHistoryGivesTheServedForecast(t *testing.T) {
 	subject := snapshot.Chargers[0]
 	expected := predictAfter(accumulator.buildHistories()[subject.Number], subject.Status, charger.CurrentAll, testSplit, time.Hour)
 
-	served, err := Get(t.Context(), db, subject.ID, charger.CurrentAll, testSplit)
+	served, err := Get(t.Context(), db, &NationalCache{}, subject.ID, charger.CurrentAll, testSplit)
 
 	require.NoError(t, err)
 	assert.Contains(t, served.Horizons, Horizon{Minutes: 60, Probability: expected})
@@ -129,10 +129,10 @@ func TestBacktestRefusesEmptyDatabase(t *testing.T) {
 
 // BenchmarkBacktest runs on a full database: 8 weeks of five-minute samples for 2,850 chargers.
 func BenchmarkBacktest(b *testing.B) {
-	const chargerCount, weeklySetCount = 2850, 7 * 288
+	const chargerCount, dailySetCount = 2850, 288
 	db := testenv.OpenDatabase(b)
 	applySnapshot(b, db, startTime, chargerCount)
-	for times := range slices.Chunk(listTimes(startTime, startTime.Add(pattern.Window), 5*time.Minute), weeklySetCount) {
+	for times := range slices.Chunk(listTimes(startTime, startTime.Add(pattern.Window), 5*time.Minute), dailySetCount) {
 		recordRandomSamples(b, db, times, chargerCount, uint64(times[0].Unix()))
 	}
 	for b.Loop() {

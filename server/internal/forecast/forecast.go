@@ -40,7 +40,7 @@ type Horizon struct {
 }
 
 // Get returns the forecast for the connectors that current selects, or charger.ErrNotFound.
-func Get(ctx context.Context, db *gorm.DB, chargerID string, current charger.Current, now time.Time) (Forecast, error) {
+func Get(ctx context.Context, db *gorm.DB, cache *NationalCache, chargerID string, current charger.Current, now time.Time) (Forecast, error) {
 	live, err := getLiveCharger(ctx, db, chargerID)
 	if err != nil {
 		return Forecast{}, err
@@ -56,11 +56,11 @@ func Get(ctx context.Context, db *gorm.DB, chargerID string, current charger.Cur
 	if err != nil {
 		return Forecast{}, err
 	}
-	nationalWeeks, err := pattern.GetNationalWeeks(ctx, db)
+	national, err := cache.getProfiles(ctx, db, live.TakenAt)
 	if err != nil {
 		return Forecast{}, err
 	}
-	past, isSufficient := newHistory(weeks, live.TakenAt.Sub(live.FirstSeenAt), current, newNationalProfiles(nationalWeeks))
+	past, isSufficient := newHistory(weeks, live.TakenAt.Sub(live.FirstSeenAt), current, national)
 	if !isSufficient {
 		return Forecast{TakenAt: live.TakenAt, WithheldReason: ReasonInsufficientHistory}, nil
 	}

@@ -13,7 +13,7 @@ func (s *Server) GetForecast(c *fiber.Ctx, id oapi.ChargerID, params oapi.GetFor
 	if err != nil {
 		return err
 	}
-	result, err := forecast.Get(c.UserContext(), s.DB, id, current, s.Clock.Now())
+	result, err := forecast.Get(c.UserContext(), s.DB, &s.nationalCache, id, current, s.Clock.Now())
 	if err != nil {
 		return convertChargerError(err, id)
 	}

@@ -1,4 +1,5 @@
 -- +goose Up
+-- The fill factor leaves room for heap-only updates of last_fired_at.
 CREATE TABLE subscriptions (
     id            uuid PRIMARY KEY,
     install_id    uuid NOT NULL REFERENCES devices ON DELETE CASCADE,
@@ -11,7 +12,7 @@ CREATE TABLE subscriptions (
     expires_at    timestamptz,
     ended_at      timestamptz CHECK ((ended_at IS NULL) = (state = 'active')),
     last_fired_at timestamptz
-);
+) WITH (fillfactor = 80);
 
 CREATE UNIQUE INDEX subscriptions_active ON subscriptions (charger_id, kind, install_id) WHERE state = 'active';
 CREATE INDEX subscriptions_install ON subscriptions (install_id);
@@ -33,7 +34,7 @@ CREATE TABLE notifications (
 );
 
 CREATE INDEX notifications_install ON notifications (install_id);
-CREATE INDEX notifications_unsent ON notifications (next_attempt_at) WHERE next_attempt_at IS NOT NULL;
+CREATE INDEX notifications_unsent ON notifications (expires_at) WHERE next_attempt_at IS NOT NULL;
 
 -- +goose Down
 DROP TABLE notifications, subscriptions;

@@ -17,7 +17,7 @@ const (
 	deliveryBatchSize = 250
 	// deliveryLease is how long a claim excludes other workers. They take over from a crashed worker after it.
 	deliveryLease = 30 * time.Second
-	// retryDelay keeps a failed notification out of the next batches, so that it cannot starve the others.
+	// retryDelay stops concurrent workers from repeating a failed send at once.
 	retryDelay = time.Second
 )
 
@@ -45,13 +45,14 @@ func DeliverNotifications(ctx context.Context, db *gorm.DB, sender push.Sender, 
 	}
 }
 
+// claimDeliveries takes what expires first, so that a stall alert does not wait behind the digests of every install.
 func claimDeliveries(db *gorm.DB, now time.Time) ([]delivery, error) {
 	var batch []delivery
 	err := db.Raw(`
 		WITH due AS MATERIALIZED (
 			SELECT id FROM notifications
 			WHERE next_attempt_at <= $1 AND expires_at > $1
-			ORDER BY next_attempt_at
+			ORDER BY expires_at
 			LIMIT $2
 			FOR UPDATE SKIP LOCKED
 		)

@@ -23,6 +23,12 @@ type crashingSender struct{}
 
 func (crashingSender) Send(context.Context, string, push.Notification) error { panic("worker crashed") }
 
+func (f *fixture) insertDigests(digestCount int) {
+	f.t.Helper()
+	entries := slices.Repeat([]alert.OutboxEntry{{InstallID: f.installID, Message: alert.Message{Kind: alert.KindDigest}}}, digestCount)
+	require.NoError(f.t, alert.InsertNotifications(f.t.Context(), f.db, entries, startTime))
+}
+
 func TestNotificationIsSentOnceToTheInstallsPushToken(t *testing.T) {
 	f := newFiredFixture(t)
 
@@ -36,8 +42,7 @@ func TestNotificationIsSentOnceToTheInstallsPushToken(t *testing.T) {
 func TestRacingWorkersSendEachNotificationOnce(t *testing.T) {
 	f := newFixture(t, site{AC: "1"})
 	const notificationCount = 1200
-	entries := slices.Repeat([]alert.OutboxEntry{{InstallID: f.installID, Message: alert.Message{Kind: alert.KindDigest}}}, notificationCount)
-	require.NoError(t, alert.InsertNotifications(t.Context(), f.db, entries, startTime))
+	f.insertDigests(notificationCount)
 
 	var workers errgroup.Group
 	workers.Go(f.deliverNotifications)
@@ -50,6 +55,17 @@ func TestRacingWorkersSendEachNotificationOnce(t *testing.T) {
 	}
 	assert.Len(t, f.sender.GetSends(), notificationCount)
 	assert.Len(t, sentIDs, notificationCount)
+}
+
+func TestStallAlertIsInTheFirstBatchDespiteOlderDigests(t *testing.T) {
+	const batchSize = 250
+	f := newFiredFixture(t)
+	f.insertDigests(2 * batchSize)
+
+	require.NoError(t, f.deliverNotifications())
+
+	index := slices.IndexFunc(f.sender.GetSends(), func(send pushfake.Send) bool { return send.Notification.Kind == "notifyFree" })
+	assert.True(t, index >= 0 && index < batchSize, "sent at index %d", index)
 }
 
 func TestAnotherWorkerSendsWhatACrashedWorkerClaimed(t *testing.T) {

@@ -28,7 +28,7 @@ func EvaluateSnapshot(
 	}
 
 	var entries []OutboxEntry
-	firedIDs := map[Kind][]uuid.UUID{}
+	firedIDs := map[Kind][]binaryUUID{}
 	for _, subscription := range subscriptions {
 		if !canFire(subscription, now) {
 			continue
@@ -63,12 +63,11 @@ func listTriggeredSubscriptions(tx *gorm.DB, events map[trigger][]Message) ([]Su
 		currents = append(currents, string(key.Current))
 	}
 	var subscriptions []Subscription
+	// With a plain join in place of IN, the planner builds a hash table of all subscriptions.
 	err := tx.Raw(`
 		SELECT id, install_id, charger_id, kind, current, expires_at, last_fired_at
-		FROM subscriptions
-		JOIN unnest($1::text[], $2::text[], $3::text[]) AS triggers (charger_id, kind, current) USING (charger_id, kind, current)
-		JOIN devices USING (install_id)
-		WHERE state = 'active'
+		FROM subscriptions JOIN devices USING (install_id)
+		WHERE state = 'active' AND (charger_id, kind, current) IN (SELECT * FROM unnest($1::text[], $2::text[], $3::text[]))
 		FOR KEY SHARE OF devices`,
 		chargerIDs, kinds, currents).Scan(&subscriptions).Error
 	if err != nil {

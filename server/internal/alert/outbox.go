@@ -6,10 +6,14 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 
 	"kosong/internal/push"
 )
+
+// binaryUUID is for large array parameters: pgx encodes it directly, and a uuid.UUID through its text form.
+type binaryUUID = [16]byte
 
 // OutboxEntry is a message addressed to an install.
 type OutboxEntry struct {
@@ -22,14 +26,14 @@ type OutboxEntry struct {
 // InsertNotifications writes entries to the outbox. tx is the transaction of the change that they report.
 func InsertNotifications(ctx context.Context, tx *gorm.DB, entries []OutboxEntry, now time.Time) error {
 	var (
-		installIDs                        []uuid.UUID
-		subscriptionIDs                   []uuid.NullUUID
+		installIDs                        []binaryUUID
+		subscriptionIDs                   []pgtype.UUID
 		kinds, titles, bodies, chargerIDs []string
 		expiryTimes                       []time.Time
 	)
 	for _, entry := range entries {
 		installIDs = append(installIDs, entry.InstallID)
-		subscriptionIDs = append(subscriptionIDs, entry.SubscriptionID)
+		subscriptionIDs = append(subscriptionIDs, pgtype.UUID{Bytes: entry.SubscriptionID.UUID, Valid: entry.SubscriptionID.Valid})
 		kinds = append(kinds, string(entry.Message.Kind))
 		titles = append(titles, entry.Message.Title)
 		bodies = append(bodies, entry.Message.Body)

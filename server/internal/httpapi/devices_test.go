@@ -100,7 +100,7 @@ func TestDeletionErasesEverythingOfOneInstallOnly(t *testing.T) {
 	deleted, kept := api.createInstall(t), api.createInstall(t)
 	for _, install := range []testInstall{deleted, kept} {
 		install.putSubscription("notifyFree")
-		install.putDigestEmail(testEmail)
+		install.putDigestEmail()
 	}
 	api.collectSites(t, 5*time.Minute, freedSite)
 

@@ -17,8 +17,6 @@ import (
 	"kosong/internal/testenv"
 )
 
-const testEmail = "driver@example.com"
-
 // startAPIWithMail uses an empty public URL, so that the links in its mail are request paths.
 func startAPIWithMail(t *testing.T) (*testAPI, *mailfake.Server) {
 	t.Helper()
@@ -30,9 +28,9 @@ func startAPIWithMail(t *testing.T) (*testAPI, *mailfake.Server) {
 	}), smtp
 }
 
-func (i testInstall) putDigestEmail(email string) testenv.Response {
+func (i testInstall) putDigestEmail() testenv.Response {
 	i.t.Helper()
-	return i.sendRequest(http.MethodPut, "/digest", oapi.DigestRequest{Enabled: true, Topics: []oapi.DigestTopic{}, Email: &email})
+	return i.sendRequest(http.MethodPut, "/digest", oapi.DigestRequest{Enabled: true, Topics: []oapi.DigestTopic{}, Email: new("driver@example.com")})
 }
 
 func (i testInstall) getDigestPreferences() oapi.DigestPreferences {
@@ -56,7 +54,7 @@ func TestPutDigestStoresEachTopicOnce(t *testing.T) {
 
 func TestAnotherInstallSeesOnlyTheDefaultDigestPreferences(t *testing.T) {
 	api, _ := startAPIWithMail(t)
-	api.createInstall(t).putDigestEmail(testEmail)
+	api.createInstall(t).putDigestEmail()
 
 	preferences := api.createInstall(t).getDigestPreferences()
 
@@ -64,7 +62,7 @@ func TestAnotherInstallSeesOnlyTheDefaultDigestPreferences(t *testing.T) {
 }
 
 func TestEmailIsRefusedWithoutMailSettings(t *testing.T) {
-	response := startAPI(t).createInstall(t).putDigestEmail(testEmail)
+	response := startAPI(t).createInstall(t).putDigestEmail()
 
 	assert.Contains(t, requireError(t, response, http.StatusBadRequest, oapi.ErrorCodeInvalidRequest), "no mail settings")
 }
@@ -72,17 +70,17 @@ func TestEmailIsRefusedWithoutMailSettings(t *testing.T) {
 func TestFourthConfirmationMailGets429(t *testing.T) {
 	api, _ := startAPIWithMail(t)
 	for range 3 {
-		api.createInstall(t).putDigestEmail(testEmail)
+		api.createInstall(t).putDigestEmail()
 	}
 
-	requireError(t, api.createInstall(t).putDigestEmail(testEmail), http.StatusTooManyRequests, oapi.ErrorCodeRateLimited)
+	requireError(t, api.createInstall(t).putDigestEmail(), http.StatusTooManyRequests, oapi.ErrorCodeRateLimited)
 }
 
 func TestSMTPFailureGets503(t *testing.T) {
 	api, smtp := startAPIWithMail(t)
 	smtp.SetRejectionCode(451)
 
-	message := requireError(t, api.createInstall(t).putDigestEmail(testEmail), http.StatusServiceUnavailable, oapi.ErrorCodeUnavailable)
+	message := requireError(t, api.createInstall(t).putDigestEmail(), http.StatusServiceUnavailable, oapi.ErrorCodeUnavailable)
 
 	assert.Equal(t, "the mail server is unavailable; retry later", message)
 }
@@ -90,7 +88,7 @@ func TestSMTPFailureGets503(t *testing.T) {
 func TestOpeningTheLinksChangesNothing(t *testing.T) {
 	api, smtp := startAPIWithMail(t)
 	install := api.createInstall(t)
-	install.putDigestEmail(testEmail)
+	install.putDigestEmail()
 	preferences := install.getDigestPreferences()
 
 	for _, action := range []string{"confirm", "unsubscribe"} {
@@ -103,7 +101,7 @@ func TestOpeningTheLinksChangesNothing(t *testing.T) {
 func TestPostingTheConfirmationFormConfirmsTheAddress(t *testing.T) {
 	api, smtp := startAPIWithMail(t)
 	install := api.createInstall(t)
-	install.putDigestEmail(testEmail)
+	install.putDigestEmail()
 
 	response := api.Send(testenv.Request{Method: http.MethodPost, Path: findLink(smtp.GetMessages()[0], "confirm")})
 
@@ -113,7 +111,7 @@ func TestPostingTheConfirmationFormConfirmsTheAddress(t *testing.T) {
 
 func TestUnknownConfirmationTokenShowsTheExpiredPage(t *testing.T) {
 	api, _ := startAPIWithMail(t)
-	api.createInstall(t).putDigestEmail(testEmail)
+	api.createInstall(t).putDigestEmail()
 
 	for _, token := range []string{uuid.NewString(), uuid.Nil.String(), "%00"} {
 		for _, method := range []string{http.MethodGet, http.MethodPost} {
@@ -128,7 +126,7 @@ func TestUnknownConfirmationTokenShowsTheExpiredPage(t *testing.T) {
 func TestOneClickUnsubscribeDeletesTheAddressAndIsIdempotent(t *testing.T) {
 	api, smtp := startAPIWithMail(t)
 	install := api.createInstall(t)
-	install.putDigestEmail(testEmail)
+	install.putDigestEmail()
 	header := smtp.GetMessages()[0].Header
 
 	for range 2 {

@@ -60,7 +60,9 @@ func (h *Hub) ServeSocket(ctx context.Context, connection *websocket.Conn, authe
 	readerDone := make(chan struct{})
 	go func() {
 		defer close(readerDone)
-		s.requestClose(s.readMessages())
+		s.readMessages()
+		// The code reaches only a client that is still connected, which has therefore broken the protocol.
+		s.requestClose(websocket.ClosePolicyViolation)
 	}()
 	// Deferred so that the reader also stops after a panic: the caller returns the connection to a pool.
 	defer func() {
@@ -71,9 +73,9 @@ func (h *Hub) ServeSocket(ctx context.Context, connection *websocket.Conn, authe
 	s.writeCloseFrame(h.writeMessages(ctx, s, authenticate))
 }
 
-// readMessages reads until the connection fails or the client breaks the protocol, and returns the close code.
+// readMessages reads until the connection fails or the client breaks the protocol.
 // The protocol allows one message from the client: authenticate.
-func (s *socket) readMessages() (closeCode int) {
+func (s *socket) readMessages() {
 	s.connection.SetReadLimit(maxMessageBytes)
 	s.connection.SetPongHandler(func(string) error {
 		s.isAwaitingPong.Store(false)
@@ -81,12 +83,11 @@ func (s *socket) readMessages() (closeCode int) {
 	})
 	var message clientMessage
 	if err := s.connection.ReadJSON(&message); err != nil || message.Type != typeAuthenticate {
-		return websocket.ClosePolicyViolation
+		return
 	}
 	s.accessTokens <- message.AccessToken
 	// NextReader handles control frames, and returns on a second message or on a closed connection.
 	_, _, _ = s.connection.NextReader()
-	return websocket.ClosePolicyViolation
 }
 
 // writeMessages writes until the socket has to close, and returns the close code.

@@ -1,7 +1,6 @@
 package network_test
 
 import (
-	"os"
 	"testing"
 	"time"
 
@@ -9,15 +8,13 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"kosong/internal/collector"
+	"kosong/internal/lta/ltatest"
 	"kosong/internal/testenv"
 )
 
 // The expected figures describe LTA's snapshots from 2026-09-11 17:00 to 2026-10-04 23:15.
 func TestRecordedSnapshotsGiveTheReferenceFigures(t *testing.T) {
-	directory := os.Getenv("LTA_SNAPSHOT_DIR")
-	if directory == "" {
-		t.Skip("LTA_SNAPSHOT_DIR is unset")
-	}
+	directory := ltatest.GetRecordedDirectory(t)
 	db := testenv.OpenDatabase(t)
 	now := time.Date(2026, time.October, 5, 0, 0, 0, 0, time.UTC)
 
@@ -32,10 +29,9 @@ func TestRecordedSnapshotsGiveTheReferenceFigures(t *testing.T) {
 			FROM price_changes GROUP BY charger_number, current
 		) AS by_charger_and_current`).Scan(&figures).Error)
 	result := computeNetwork(t, db)
-	t.Logf("%+v, %+v, new chargers: %d", figures, result.Totals, len(result.NewChargers))
 	assert.InEpsilon(t, 19_570, figures.ChangeCount, 0.005)
 	assert.InEpsilon(t, 920, figures.AnnouncedCount, 0.01)
 	assert.LessOrEqual(t, figures.MaxAnnouncedCount, 4)
-	assert.InDelta(t, 23, len(result.NewChargers), 1)
+	assert.Len(t, result.NewChargers, 23)
 	assert.Equal(t, []int{2818, 7871, 3375}, []int{result.Totals.ChargerCount, result.Totals.AvailableCount, result.Totals.OccupiedCount})
 }

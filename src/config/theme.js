@@ -74,6 +74,7 @@ const lightColors = {
   unknownContainer: '#E6E8EF',
   warning: '#6B4A00',
   warningContainer: '#FFEFD0',
+  chartBar: '#B3C3FF',
   heatScale: ['#E5ECFF', '#B3C3FF', '#8099FF', '#3D5FE8', '#002682'],
   backdrop: 'rgba(0, 12, 41, 0.5)',
 };
@@ -100,6 +101,7 @@ const darkColors = {
   unknownContainer: '#2A3047',
   warning: '#FFD98A',
   warningContainer: '#3E2D00',
+  chartBar: '#3550B5',
   heatScale: ['#1B2752', '#2A3F8F', '#3D5FE8', '#8099FF', '#D6E0FF'],
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };

@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { useRuntime } from '../hooks/useRuntime';
 import { ChargerDetailScreen } from '../screens/ChargerDetail/ChargerDetailScreen';
+import { NetworkSectionScreen } from '../screens/Network/NetworkSectionScreen';
 import { selectHasBeenForeground } from '../store/deviceSlice';
 import { createLinking } from './linking';
 import { TabNavigator } from './TabNavigator';
@@ -33,6 +34,7 @@ export function StackNavigator() {
           // A link to another charger opens a new screen, with its own switch and scroll position.
           getId={({ params }) => params.chargerId}
         />
+        <Stack.Screen name="NetworkSection" component={NetworkSectionScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

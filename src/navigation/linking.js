@@ -10,7 +10,8 @@ export function createLinking(notifications) {
       initialRouteName: 'Tabs',
       screens: {
         Tabs: { screens: { Network: 'network' } },
-        ChargerDetail: 'chargers/:chargerId',
+        // A link cannot preselect a current: its query string is outside text.
+        ChargerDetail: { path: 'chargers/:chargerId', parse: { current: () => null } },
       },
     },
     getInitialURL: async () => (await notifications.getInitialUrl()) ?? Linking.getInitialURL(),

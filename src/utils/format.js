@@ -23,3 +23,10 @@ export const formatFreeChargerCount = (freeCount, chargerCount) =>
 
 /** Joins the non-empty parts with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+export const formatPriceRange = ({ minPrice, maxPrice }) =>
+  `${formatPrice(minPrice)}–${formatPrice(maxPrice)}`;
+
+/** In steps of 5, and never 0 or 100: a forecast is not a promise. */
+export const roundProbabilityPct = probability =>
+  Math.min(Math.max(Math.round(probability * 20) * 5, 5), 95);

@@ -32,3 +32,11 @@ export function formatDuration(durationMs) {
 }
 
 export const isStatusStale = (takenAt, now) => now - Date.parse(takenAt) > MAX_STATUS_AGE_MS;
+
+/** "today", "yesterday" or "3 days ago", by Singapore's calendar. */
+export function formatDaysAgo(time, now) {
+  const dayCount = toSingaporeTime(now)
+    .startOf('day')
+    .diff(toSingaporeTime(time).startOf('day'), 'day');
+  return ['today', 'yesterday'][Math.max(dayCount, 0)] ?? `${dayCount} days ago`;
+}

@@ -13,10 +13,10 @@ export function SurfaceCard({ style, ...viewProps }) {
   );
 }
 
-/** A card with a heading. `accessory` sits at the heading's right. */
-export function SectionCard({ title, subtitle, accessory, children }) {
+/** A card with a heading. `accessory` sits at the heading's right. Rows bring their own padding. */
+export function SectionCard({ title, subtitle, accessory, hasRows, children }) {
   return (
-    <SurfaceCard style={styles.section}>
+    <SurfaceCard style={[styles.section, hasRows && styles.sectionWithRows]}>
       <View style={styles.heading}>
         <View style={styles.titleRow}>
           <ThemedText role="heading" variant="titleMedium" style={styles.title}>
@@ -34,6 +34,7 @@ export function SectionCard({ title, subtitle, accessory, children }) {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, borderRadius: RADIUS.card },
   section: { paddingVertical: 14 },
+  sectionWithRows: { paddingBottom: 2 },
   heading: { gap: 2, marginBottom: 10 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   title: { flex: 1 },

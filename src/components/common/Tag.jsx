@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../../config/theme';
+import { Glyph } from './Glyph';
 import { ThemedText } from './ThemedText';
 
 /** A small read-only label. `tone` names a theme tone. */
-export function Tag({ label, tone = 'neutral' }) {
+export function Tag({ label, icon, tone = 'neutral' }) {
   const { color, backgroundColor } = useTheme().tones[tone];
   return (
     <View style={[styles.tag, { backgroundColor }]}>
-      <ThemedText variant="labelSmall" style={{ color }}>
+      {icon && <Glyph name={icon} color={color} size={9} />}
+      <ThemedText variant="labelSmall" style={[styles.label, { color }]}>
         {label}
       </ThemedText>
     </View>
@@ -16,5 +18,14 @@ export function Tag({ label, tone = 'neutral' }) {
 }
 
 const styles = StyleSheet.create({
-  tag: { maxWidth: '100%', paddingHorizontal: 8, paddingVertical: 2, borderRadius: RADIUS.tag },
+  tag: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: RADIUS.tag,
+  },
+  label: { flexShrink: 1 },
 });

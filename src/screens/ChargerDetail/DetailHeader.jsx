@@ -5,7 +5,7 @@ import { ThemedText } from '../../components/common/ThemedText';
 import { HeaderSurface } from '../../components/layout/HeaderSurface';
 import { MIN_TOUCH_SIZE } from '../../config/theme';
 import { CURRENT_OPTIONS } from '../../config/constants';
-import { getCounts, getStreetAddress, hasBothCurrents } from '../../utils/charger';
+import { getStreetAddress, hasBothCurrents } from '../../utils/charger';
 import { joinDetails } from '../../utils/format';
 import { LiveStatusPanel } from './LiveStatusPanel';
 
@@ -44,7 +44,7 @@ export function DetailHeader({ charger, takenAt, current, onCurrentChange }) {
                 onChange={onCurrentChange}
               />
             )}
-            <LiveStatusPanel counts={getCounts(charger.liveStatus, current)} takenAt={takenAt} />
+            <LiveStatusPanel charger={charger} current={current} takenAt={takenAt} />
           </View>
         )}
       </HeaderSurface>

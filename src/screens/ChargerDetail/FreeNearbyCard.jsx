@@ -1,5 +1,4 @@
 import { Fragment, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { ChargerRow } from '../../components/charger/ChargerRow';
 import { SectionCard } from '../../components/common/SectionCard';
@@ -24,26 +23,21 @@ export function FreeNearbyCard({ charger, current }) {
   return (
     <SectionCard
       title={current ? `Free ${current} nearby` : 'Free nearby'}
+      hasRows
       subtitle="Distances are from this charger"
     >
-      <View style={styles.rows}>
-        {alternatives.map(alternative => (
-          <Fragment key={alternative.id}>
-            <Divider />
-            <ChargerRow
-              charger={alternative}
-              current={current}
-              origin={charger}
-              staleTime={staleTime}
-              onPress={openCharger}
-            />
-          </Fragment>
-        ))}
-      </View>
+      {alternatives.map(alternative => (
+        <Fragment key={alternative.id}>
+          <Divider />
+          <ChargerRow
+            charger={alternative}
+            current={current}
+            origin={charger}
+            staleTime={staleTime}
+            onPress={openCharger}
+          />
+        </Fragment>
+      ))}
     </SectionCard>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { marginBottom: -12 },
-});

@@ -3,8 +3,10 @@ import { useTheme } from 'react-native-paper';
 import { ThemedText } from '../../components/common/ThemedText';
 import { RADIUS } from '../../config/theme';
 import { useFreshness } from '../../hooks/useFreshness';
-import { getAvailability } from '../../utils/charger';
+import { usePatterns } from '../../hooks/usePatterns';
+import { getAvailability, getCounts } from '../../utils/charger';
 import { formatQuantity, joinDetails } from '../../utils/format';
+import { describeUsualLevel } from '../../utils/patterns';
 
 const MAX_PIP_COUNT = 12;
 
@@ -39,10 +41,12 @@ function getStatusText(counts) {
   }[getAvailability(counts)];
 }
 
-/** `usualLevel` is an optional phrase from the pattern, such as "usually busy now". */
-export function LiveStatusPanel({ counts, takenAt, usualLevel }) {
+export function LiveStatusPanel({ charger, current, takenAt }) {
   const { colors } = useTheme();
   const { time, staleTime } = useFreshness(takenAt);
+  const { data: patterns } = usePatterns(charger.id, current);
+  const usualLevel = patterns && describeUsualLevel(patterns, takenAt);
+  const counts = getCounts(charger.liveStatus, current);
   const { headline, detail } = getStatusText(counts);
   return (
     <View accessible style={[styles.panel, { backgroundColor: colors.headerContainer }]}>

@@ -18,7 +18,7 @@ export function SelectionCard({ chargers, current, staleTime }) {
 
   if (chargers.length > 1) {
     return (
-      <SectionCard title={`${chargers.length} chargers here`}>
+      <SectionCard hasRows title={`${chargers.length} chargers here`}>
         <ScrollView style={styles.rows}>
           {chargers.map(charger => (
             <Fragment key={charger.id}>
@@ -53,7 +53,7 @@ export function SelectionCard({ chargers, current, staleTime }) {
 }
 
 const styles = StyleSheet.create({
-  rows: { maxHeight: 270, marginBottom: -12 },
+  rows: { maxHeight: 270 },
   actions: { flexDirection: 'row', gap: 8, paddingBottom: 14 },
   action: { flex: 1 },
 });

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { formatHour } from '../../utils/patterns';
+import { Caption } from '../common/ThemedText';
+
+export function AxisLabel({ style, ...textProps }) {
+  return <Caption maxFontSizeMultiplier={1.3} style={[styles.label, style]} {...textProps} />;
+}
+
+export function HourAxis() {
+  return (
+    <View aria-hidden style={styles.axis}>
+      {[0, 6, 12, 18].map(hour => (
+        <AxisLabel key={hour} style={styles.quarter}>
+          {formatHour(hour)}
+        </AxisLabel>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  axis: { flexDirection: 'row', marginTop: 6 },
+  label: { fontSize: 11, lineHeight: 15 },
+  quarter: { flex: 1 },
+});

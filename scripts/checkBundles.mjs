@@ -30,7 +30,6 @@ function buildBundle(platform, bundlePath, sourceMapPath) {
       '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
-      `--sourcemap-sources-root=${process.cwd()}`,
     ],
     { stdio: 'inherit' },
   );
@@ -44,10 +43,11 @@ function compileBytecode(bundlePath, bytecodePath) {
   );
 }
 
-function checkModules(platform, modulePaths) {
+function checkModules(platform, sources) {
+  const modulePaths = sources.map(source => path.relative('.', source));
   // Guards the prefix comparison below against a change in the source map's path format.
   if (!modulePaths.includes('index.js')) {
-    throw new Error(`The ${platform} source map does not list index.js as a relative path`);
+    throw new Error(`The ${platform} source map does not list the repository's index.js`);
   }
   const forbiddenPaths = modulePaths.filter(modulePath =>
     FORBIDDEN_DIRECTORIES.some(directory => modulePath.startsWith(`${directory}/`)),

@@ -11,6 +11,7 @@ import { createGeofencing } from './geofencing';
 import { createLocation } from './location';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
+import { PhoneMapView } from './PhoneMapView';
 import { secureStorage } from './secureStorage';
 import { createStorage } from './storage';
 
@@ -24,6 +25,7 @@ export function createPhoneAdapters() {
     createStorage,
     permissions,
     secureStorage,
+    MapView: PhoneMapView,
     connectivity: createConnectivity(),
     location: createLocation(permissions),
     notifications: createNotifications(),

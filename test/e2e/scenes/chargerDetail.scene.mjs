@@ -12,6 +12,7 @@ import { defineScene } from '../support/scene.mjs';
 const FULL_HEIGHT = { isFullHeight: true };
 
 const isSmallSite = ({ hasDC, liveStatus }) => !hasDC && liveStatus.total === 3;
+const isPricedMixedSite = charger => hasBothCurrents(charger) && charger.minDcPrice !== null;
 
 async function openMatchingCharger({ device, server }, predicate) {
   await openChargerDetail(device, await findCharger(server, predicate));
@@ -22,7 +23,7 @@ function defineChargerScene(name, predicate) {
 }
 
 defineChargerScene('detail-free', charger => isSmallSite(charger) && charger.liveStatus.free > 0);
-defineChargerScene('detail-both-currents', hasBothCurrents);
+defineChargerScene('detail-both-currents', isPricedMixedSite);
 defineChargerScene('detail-large-site', charger => charger.connectorCount > 40);
 defineChargerScene('detail-long-name', charger => charger.name.length > 60);
 defineChargerScene('detail-not-reporting', charger => charger.liveStatus.total === 0);
@@ -34,7 +35,7 @@ defineChargerScene(
 defineScene(
   'detail-full',
   async ({ device, server }) => {
-    const charger = await findCharger(server, hasBothCurrents);
+    const charger = await findCharger(server, isPricedMixedSite);
     await server.setFreeCount(charger.id, 0, 'DC');
     await server.poll();
     await openChargerDetail(device, charger);

@@ -7,7 +7,7 @@ import (
 )
 
 // assignIDs returns the charger id of each observation: that of the stored charger with its key,
-// else that of the absent charger that had most of its connectors, else a new one.
+// else that of the absent charger that had its connectors, else a new one.
 func assignIDs(stored state, observations []observation) []string {
 	idsByKey := make(map[feedKey]string, len(stored.chargers))
 	for _, charger := range stored.chargers {
@@ -37,7 +37,8 @@ func assignIDs(stored state, observations []observation) []string {
 	return ids
 }
 
-// findPreviousOwner returns the id of the charger that had more than half of the observed connectors, or "".
+// findPreviousOwner returns the id of the charger that had at least half of the observed connectors, or "".
+// Exactly half counts, because a new operator can double a site as it takes over.
 func findPreviousOwner(stored state, observed observation) string {
 	connectorCounts := map[string]int{}
 	for _, connector := range observed.connectors {
@@ -45,7 +46,7 @@ func findPreviousOwner(stored state, observed observation) string {
 			connectorCounts[previous.ChargerID]++
 		}
 	}
-	if id := findMostFrequent(connectorCounts); 2*connectorCounts[id] > len(observed.connectors) {
+	if id := findMostFrequent(connectorCounts); 2*connectorCounts[id] >= len(observed.connectors) {
 		return id
 	}
 	return ""

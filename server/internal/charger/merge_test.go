@@ -57,14 +57,14 @@ func listIDs(merged state) []string {
 	return slices.Sorted(maps.Keys(merged.chargers))
 }
 
-func TestChargerWithMostConnectorsOfAnAbsentOneIsThatCharger(t *testing.T) {
-	next := advanceState(buildState(buildPoint("VOLT", "a", "b")), slot, buildPoint("SHELL", "a", "b", "c"))
+func TestChargerWithHalfItsConnectorsFromAnAbsentOneIsThatCharger(t *testing.T) {
+	next := advanceState(buildState(buildPoint("VOLT", "a", "b")), slot, buildPoint("SHELL", "a", "b", "c", "d"))
 
 	assert.Equal(t, []string{chargerID}, listIDs(next))
 }
 
-func TestChargerWithHalfItsConnectorsFromAnAbsentOneIsNew(t *testing.T) {
-	next := advanceState(buildState(buildPoint("VOLT", "a")), slot, buildPoint("SHELL", "a", "b"))
+func TestChargerWithUnderHalfItsConnectorsFromAnAbsentOneIsNew(t *testing.T) {
+	next := advanceState(buildState(buildPoint("VOLT", "a")), slot, buildPoint("SHELL", "a", "b", "c"))
 
 	assert.Equal(t, []string{"100001-shell", chargerID}, listIDs(next))
 }

@@ -58,6 +58,10 @@ func recordSnapshot(
 	if snapshot.TakenAt.Sub(now) > maxClockSkew {
 		return transition, nil, fmt.Errorf("%w: %s is after %s", ErrFutureDated, lta.FormatTime(snapshot.TakenAt), lta.FormatTime(now))
 	}
+	// Otherwise a worker whose host fails would hold the lock until TCP keepalive notices, hours later.
+	if err := tx.Exec("SET LOCAL idle_in_transaction_session_timeout = '1min'").Error; err != nil {
+		return transition, nil, fmt.Errorf("set idle timeout: %w", err)
+	}
 	if err := tx.Exec("SELECT pg_advisory_xact_lock(?)", advisoryLockKey).Error; err != nil {
 		return transition, nil, fmt.Errorf("acquire snapshot lock: %w", err)
 	}

@@ -123,7 +123,8 @@ func readLimited(reader io.Reader) ([]byte, error) {
 }
 
 func parseTime(lastUpdatedTime string) (time.Time, error) {
-	takenAt, err := time.ParseInLocation(time.DateTime, strings.TrimSpace(lastUpdatedTime), sgtime.Location)
+	text := strings.Replace(strings.TrimSpace(lastUpdatedTime), "T", " ", 1)
+	takenAt, err := time.ParseInLocation(time.DateTime, text, sgtime.Location)
 	if err != nil {
 		return time.Time{}, fmt.Errorf("%w: LastUpdatedTime %.40q is not YYYY-MM-DD hh:mm:ss", ErrInvalidFile, lastUpdatedTime)
 	}

@@ -69,6 +69,7 @@ func TestDecodeGivesTheSameSnapshotForEquivalentFiles(t *testing.T) {
 		"gzip":                compressContent(t, plain),
 		"byte order mark":     slices.Concat([]byte("\ufeff"), plain),
 		"corrected longitude": encodeTwoSites(t, "longtitude", "longitude"),
+		"ISO time separator":  encodeTwoSites(t, "02 08:05", "02T08:05"),
 		"unknown field":       encodeTwoSites(t, `"name"`, `"extra": [1], "name"`),
 		"lower-case current":  encodeTwoSites(t, `"AC"`, `" ac "`),
 		"upper-case unit":     encodeTwoSites(t, `"kWh"`, `"KWH"`),

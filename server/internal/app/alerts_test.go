@@ -66,7 +66,7 @@ func TestAlertIsSentOnceAfterAWorkerDiesBetweenCommitAndSend(t *testing.T) {
 	}
 	applySite(fullSite)
 	_, socket := d.startReplica(config.RoleAPI).subscribeInstall(t)
-	d.publishNextSlot(freeSite)
+	d.publishNextSecond(freeSite)
 	applySite(freeSite)
 
 	replacement := d.startReplica(config.RoleWorker)

@@ -46,7 +46,6 @@ export function ChargerRow({ charger, current, origin, staleTime, onPress, hasSt
         <View style={styles.tags}>
           <Tag {...text.powerTag} />
           <Tag label={charger.operator} />
-          {staleTime && <Tag label={`As of ${staleTime}`} tone="warning" />}
         </View>
       </View>
     </Touchable>

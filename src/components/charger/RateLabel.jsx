@@ -10,9 +10,12 @@ export function RateLabel({ price, current }) {
   return (
     <View style={styles.rate}>
       <ThemedText variant="titleLarge" style={styles.price}>
+        {current && (
+          <ThemedText variant="labelSmall" color="onSurfaceVariant">{`${current} `}</ThemedText>
+        )}
         {formatPrice(price)}
       </ThemedText>
-      <Caption style={styles.unit}>{current ? `${current} per kWh` : 'per kWh'}</Caption>
+      <Caption style={styles.unit}>per kWh</Caption>
     </View>
   );
 }

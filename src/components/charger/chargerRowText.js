@@ -52,7 +52,7 @@ export function getChargerRowText({ charger, current, origin, staleTime, isStarr
     rate: { price: rate?.price ?? null, current: hasBothCurrents(charger) ? rate?.current : null },
     powerTag,
     streetAddress,
-    area: joinDetails(distance, charger.district),
+    area: joinDetails(distance, charger.district, staleTime && `as of ${staleTime}`),
     accessibilityLabel,
   };
 }

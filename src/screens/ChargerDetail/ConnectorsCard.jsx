@@ -20,7 +20,7 @@ export function ConnectorsCard({ detail, current }) {
         connectorCount > stallCount &&
         `${connectorCount} connectors share ${stalls}. Live counts are connectors.`
       }
-      accessory={<Caption>{stalls}</Caption>}
+      accessory={<Caption>{current ? `${stalls} in all` : stalls}</Caption>}
     >
       <View style={styles.groups}>
         {groupConnectors(filterByCurrent(detail.connectors, current)).map(group => (

@@ -18,6 +18,11 @@ async function openMatchingCharger({ device, server }, predicate) {
   await openChargerDetail(device, await findCharger(server, predicate));
 }
 
+// A full charger's alternatives would push the loading or error state out of view.
+function pressFreeChargerRow(page) {
+  return getChargerRows(page).filter({ hasNotText: 'Full' }).first().click();
+}
+
 function defineChargerScene(name, predicate) {
   defineScene(name, fixtures => openMatchingCharger(fixtures, predicate), FULL_HEIGHT);
 }
@@ -75,21 +80,21 @@ defineScene('detail-not-found', async ({ device }) => {
 defineScene('detail-loading', async ({ device, server }) => {
   await openChargerList(device);
   await server.setApiFault('delay');
-  await getChargerRows(device.page).first().click();
+  await pressFreeChargerRow(device.page);
   await device.page.getByRole('progressbar').first().waitFor();
 });
 
 defineScene('detail-error', async ({ device, server }) => {
   await openChargerList(device);
   await server.setApiFault('error');
-  await getChargerRows(device.page).first().click();
+  await pressFreeChargerRow(device.page);
   await getRetryButton(device.page).first().waitFor();
 });
 
 defineScene('detail-offline', async ({ device }) => {
   await openChargerList(device);
   await device.setOnline(false);
-  await getChargerRows(device.page).first().click();
+  await pressFreeChargerRow(device.page);
   await device.page.getByText("You're offline").first().waitFor();
 });
 

@@ -12,6 +12,15 @@ body > div[style*='safe-area-inset-top'] {
   padding: 54px 0 34px !important;
 }
 
+/*
+ * React Navigation removes a covered screen from the browser's layout. FlashList would then measure
+ * each row as 0 high and render all of them. On a phone that screen keeps its size.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone shows no focus ring in a text field, and no permanent scroll bar. */
 #root input:focus {
   outline: none;

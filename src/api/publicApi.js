@@ -4,15 +4,7 @@ const getChargerPath = chargerId => `/chargers/${encodeURIComponent(chargerId)}`
 
 /** The routes that need no token. `current` is 'AC', 'DC', or null for all connectors. */
 export function createPublicApi(httpClient) {
-  async function getJson(path, params) {
-    const response = await httpClient.get(path, {
-      params,
-      // A captive portal answers 200 with HTML, which must fail and not be cached.
-      responseType: 'json',
-      transitional: { silentJSONParsing: false },
-    });
-    return response.data;
-  }
+  const getJson = async (path, params) => (await httpClient.get(path, { params })).data;
 
   return {
     /** @returns {Promise<Schemas['ChargerList']>} */

@@ -3,9 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { AlertBanner } from '../components/alert/AlertBanner';
 import { useRuntime } from '../hooks/useRuntime';
 import { ChargerDetailScreen } from '../screens/ChargerDetail/ChargerDetailScreen';
 import { NetworkSectionScreen } from '../screens/Network/NetworkSectionScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { selectHasBeenForeground } from '../store/deviceSlice';
 import { createLinking } from './linking';
 import { TabNavigator } from './TabNavigator';
@@ -35,7 +37,9 @@ export function StackNavigator() {
           getId={({ params }) => params.chargerId}
         />
         <Stack.Screen name="NetworkSection" component={NetworkSectionScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
+      <AlertBanner />
     </NavigationContainer>
   );
 }

@@ -1,7 +1,8 @@
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getVersion } from 'react-native-device-info';
 import { trigger } from 'react-native-haptic-feedback';
+import { createSocketPushService } from '../services/socketPushService';
 import { createBackgroundFetch } from './backgroundFetch';
 import { createConnectivity } from './connectivity';
 import { apiUrl } from './environment';
@@ -25,6 +26,7 @@ export function createPhoneAdapters() {
     createStorage,
     permissions,
     secureStorage,
+    createPushService: createSocketPushService,
     MapView: PhoneMapView,
     connectivity: createConnectivity(),
     location: createLocation(permissions),
@@ -32,6 +34,7 @@ export function createPhoneAdapters() {
     geofencing: createGeofencing(permissions),
     favouriteStore: createFavouriteStore(),
     backgroundDelivery: { ...createForegroundService(), ...createBackgroundFetch() },
+    appearance: Appearance,
     haptics: { tap: () => trigger('impactLight') },
     deviceInfo: { platform: Platform.OS, version: getVersion() },
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },

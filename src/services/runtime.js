@@ -3,12 +3,15 @@ import { createPublicApi } from '../api/publicApi';
 import { createQueries, createQueryClient } from '../api/queries';
 import { createStore } from '../store/createStore';
 import { startArrivalAlerts } from './arrivalAlerts';
+import { startBackgroundDelivery } from './backgroundDelivery';
 import { startDeviceMonitor } from './deviceMonitor';
 import { startFavouritePrefetch } from './favouritePrefetch';
 import { startFavouriteSync } from './favouriteSync';
 import { startGeofenceRegistration } from './geofenceRegistration';
 import { startLiveUpdates } from './liveUpdates';
+import { startRequestExpiry } from './notifyRequests';
 import { createResponseCache } from './responseCache';
+import { startServerAlerts } from './serverAlerts';
 
 /**
  * The app's composition root. It runs outside React, because the system also starts the app
@@ -31,5 +34,7 @@ export function createRuntime(adapters) {
   startFavouritePrefetch(runtime);
   startGeofenceRegistration(runtime);
   startArrivalAlerts(runtime);
-  return runtime;
+  startBackgroundDelivery(runtime);
+  startRequestExpiry(runtime);
+  return { ...runtime, serverAlerts: startServerAlerts(runtime) };
 }

@@ -1,8 +1,10 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { alertsSlice } from './alertsSlice';
 import { arrivalsSlice } from './arrivalsSlice';
 import { deviceSlice } from './deviceSlice';
 import { favouritesSlice } from './favouritesSlice';
 import { filtersSlice } from './filtersSlice';
+import { inboxSlice } from './inboxSlice';
 import { loadSliceState, persistSlice } from './persistence';
 import { settingsSlice } from './settingsSlice';
 
@@ -16,6 +18,8 @@ export function createStore(adapters) {
     { slice: filtersSlice, storage: settingsStorage, transientFields: ['searchQuery'] },
     { slice: settingsSlice, storage: settingsStorage },
     { slice: arrivalsSlice, storage: settingsStorage },
+    { slice: alertsSlice, storage: settingsStorage, transientFields: ['syncErrorMessage'] },
+    { slice: inboxSlice, storage: settingsStorage, transientFields: ['banners'] },
   ];
   const store = configureStore({
     reducer: combineSlices(deviceSlice, ...persistedSlices.map(({ slice }) => slice)),

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { starCharger, updateFavourite } from '../../src/store/favouritesSlice';
+import { addAlertRoutes } from '../fakes/fakeAlertRoutes';
 import { createFakeCloud } from '../fakes/fakeCloud';
 import { createFakeServer } from '../fakes/fakeServer';
 import { buildCharger, buildDetail, buildMixedCharger } from '../support/builders';
@@ -177,5 +178,71 @@ describe('the arrival toggle', () => {
 
     expect(screen.getByText('Paused on this phone')).toBeVisible();
     expect(listPrompts(phone)).toEqual([]);
+  });
+});
+
+describe('the server alert toggles', () => {
+  let alerts;
+
+  beforeEach(() => {
+    alerts = addAlertRoutes(server);
+  });
+
+  async function openWithSyncedPriceAlert() {
+    const cloud = createFakeCloud();
+    const otherRuntime = await startRuntime(createPhone({ cloud }));
+    await dispatchAndWait(otherRuntime, starCharger(FUNAN, null));
+    await dispatchAndWait(otherRuntime, updateFavourite(FUNAN.id, { alertPrice: true }));
+    const phone = createPhone({ cloud });
+    await renderApp(phone);
+    await openTab('Favourites');
+    return phone;
+  }
+
+  test.each([
+    ['Last free stall', 'lastFree'],
+    ['Price changes', 'price'],
+  ])('%s subscribes to %s', async (label, kind) => {
+    await openFavouritesWith(FUNAN);
+
+    await pressByRole('switch', label);
+
+    expect(screen.getByRole('switch', { name: label })).toBeChecked();
+    expect(alerts.listActive()).toMatchObject([{ chargerId: 'funan', kind }]);
+  });
+
+  test('stay off with a hint when notifications are denied', async () => {
+    await openFavouritesWith(FUNAN, createPhone({ permissions: { notifications: 'blocked' } }));
+
+    await pressByRole('switch', 'Price changes');
+
+    expect(screen.getByRole('switch', { name: 'Price changes' })).not.toBeChecked();
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  });
+
+  test('that arrive through sync are paused, without a prompt or a registration', async () => {
+    const phone = await openWithSyncedPriceAlert();
+
+    expect(screen.getByText('Paused on this phone')).toBeVisible();
+    expect(phone.showPrompt).not.toHaveBeenCalled();
+    expect(alerts.install).toBeNull();
+  });
+
+  test('that are paused subscribe on Resume', async () => {
+    await openWithSyncedPriceAlert();
+
+    await pressButton('Resume');
+
+    expect(screen.queryByText('Paused on this phone')).toBeNull();
+    expect(alerts.listActive()).toMatchObject([{ kind: 'price' }]);
+  });
+
+  test('say when the limit is reached', async () => {
+    alerts.maxSubscriptionCount = 0;
+    await openFavouritesWith(FUNAN);
+
+    await pressByRole('switch', 'Price changes');
+
+    expect(screen.getByText('Paused: too many alerts are on')).toBeVisible();
   });
 });

@@ -6,6 +6,7 @@ import { createRuntime } from '../../src/services/runtime';
 import { createEmitter } from '../../src/utils/emitter';
 import { createFakeCloud } from '../fakes/fakeCloud';
 import { FakeMapView } from '../fakes/FakeMapView';
+import { createFakePushService } from '../fakes/fakePushService';
 import { createFakeStorageFactory } from '../fakes/fakeStorage';
 import { SNAPSHOT_TIME } from './builders';
 
@@ -44,12 +45,16 @@ export function createPhone({
   permissions = {},
 } = {}) {
   const showPrompt = jest.fn(async () => 'granted');
+  const pushService = createFakePushService();
   const phone = {
     ...createFakeAdapters({ createStorage, showPrompt, openSettings: jest.fn() }),
     apiUrl: 'http://kosong.test',
     favouriteStore: cloud.createFavouriteStore(),
     MapView: FakeMapView,
+    appearance: { setColorScheme: jest.fn() },
     haptics: { tap: jest.fn() },
+    createPushService: () => pushService,
+    pushService,
     showPrompt,
   };
   for (const [name, status] of Object.entries(permissions)) {

@@ -1,3 +1,4 @@
+import { createSocketPushService } from '../../../src/services/socketPushService';
 import { createEmitter } from '../../../src/utils/emitter';
 import { createFakeAdapters } from '../../fakes/fakeAdapters';
 import { LANDMARKS } from '../landmarks';
@@ -87,6 +88,8 @@ export function createSimulator() {
     adapters: {
       ...fakes,
       apiUrl: `${location.origin}/api/${state.settings.deviceId}`,
+      appearance: { setColorScheme() {} },
+      createPushService: createSocketPushService,
       favouriteStore: createCloudFavouriteStore(
         () => state.settings.isOnline && state.settings.isCloudAvailable,
       ),

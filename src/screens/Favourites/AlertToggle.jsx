@@ -4,15 +4,22 @@ import { Notice } from '../../components/common/Notice';
 import { ToggleRow } from '../../components/common/ToggleRow';
 
 /** `isPaused` means that this phone cannot deliver the alert, such as one turned on elsewhere. */
-export function AlertToggle({ icon, label, isOn, isPaused, onTurnOn, onTurnOff }) {
+export function AlertToggle({
+  isOn,
+  isPaused,
+  pauseMessage = 'Paused on this phone',
+  onTurnOn,
+  onTurnOff,
+  ...rowProps
+}) {
   return (
     <>
       <Divider />
-      <ToggleRow icon={icon} label={label} isOn={isOn} onChange={isOn ? onTurnOff : onTurnOn} />
+      <ToggleRow {...rowProps} isOn={isOn} onChange={isOn ? onTurnOff : onTurnOn} />
       {isOn && isPaused && (
         <Notice
           icon="pause-circle-outline"
-          message="Paused on this phone"
+          message={pauseMessage}
           action={{ label: 'Resume', onPress: onTurnOn }}
           style={styles.notice}
         />

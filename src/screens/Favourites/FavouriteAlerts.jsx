@@ -5,13 +5,14 @@ import { useDispatch } from 'react-redux';
 import { PermissionNotice } from '../../components/alert/PermissionNotice';
 import { Glyph } from '../../components/common/Glyph';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { ThemedText } from '../../components/common/ThemedText';
+import { Caption, ThemedText } from '../../components/common/ThemedText';
 import { Touchable } from '../../components/common/Touchable';
 import { CURRENT_OPTIONS } from '../../config/constants';
 import { useAlertPermission } from '../../hooks/useAlertPermission';
 import { updateFavourite } from '../../store/favouritesSlice';
 import { formatQuantity } from '../../utils/format';
 import { ArrivalAlertToggle } from './ArrivalAlertToggle';
+import { ServerAlertToggle } from './ServerAlertToggle';
 
 export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpanded }) {
   const { colors } = useTheme();
@@ -20,6 +21,7 @@ export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpand
   const { requestAlertPermission, refusedPermission } = useAlertPermission();
   const { chargerId, alertLastFree, alertPrice, alertArrival } = favourite;
   const alertCount = [alertLastFree, alertPrice, alertArrival].filter(Boolean).length;
+  const toggleProps = { favourite, requestAlertPermission };
   return (
     <>
       <Divider />
@@ -45,11 +47,15 @@ export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpand
               style={styles.spacedBelow}
             />
           )}
-          <ArrivalAlertToggle
-            favourite={favourite}
-            requestAlertPermission={requestAlertPermission}
-          />
+          <ServerAlertToggle kind="lastFree" label="Last free stall" {...toggleProps} />
+          <ServerAlertToggle kind="price" label="Price changes" {...toggleProps} />
+          <ArrivalAlertToggle {...toggleProps} />
           <PermissionNotice permissionName={refusedPermission} style={styles.spacedBelow} />
+          {(alertLastFree || alertPrice) && (
+            <Caption style={styles.spacedBelow}>
+              With the app closed, stall and price alerts can arrive late or not at all.
+            </Caption>
+          )}
         </>
       )}
     </>

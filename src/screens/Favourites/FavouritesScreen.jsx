@@ -1,6 +1,7 @@
 import { RefreshControl, ScrollView } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { AlertSyncNotice } from '../../components/alert/AlertSyncNotice';
 import { ChargerListSkeleton } from '../../components/charger/ChargerListSkeleton';
 import { ChargerRow } from '../../components/charger/ChargerRow';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -59,6 +60,7 @@ function FavouriteCards({ query, listed, unlisted, staleTime }) {
     <>
       <QueryErrorNotice query={query} />
       <QueryNotice query={query} takenAt={query.data?.takenAt} />
+      {!query.error && <AlertSyncNotice />}
       {listed.map(({ favourite, charger, current }, index) => (
         <SurfaceCard key={charger.id} role="group" aria-label={charger.name}>
           <ChargerRow

@@ -1,0 +1,52 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { ALERT_ICONS } from '../../components/alert/alertIcons';
+import { FAVOURITE_FIELDS_BY_KIND } from '../../services/favouriteSubscriptions';
+import {
+  deleteAlertStatus,
+  enableServerAlerts,
+  getAlertKey,
+  selectCanDeliver,
+  selectStatusesByKey,
+} from '../../store/alertsSlice';
+import { selectIsConnected } from '../../store/deviceSlice';
+import { updateFavourite } from '../../store/favouritesSlice';
+import { AlertToggle } from './AlertToggle';
+
+const PAUSE_MESSAGES_BY_STATUS = {
+  refused: "Paused: an alert couldn't be delivered",
+  overLimit: 'Paused: too many alerts are on',
+  rejected: "Paused: the server can't follow this charger",
+};
+
+/** `kind` is 'lastFree' or 'price'. */
+export function ServerAlertToggle({ favourite, kind, label, requestAlertPermission }) {
+  const dispatch = useDispatch();
+  const { chargerId } = favourite;
+  const field = FAVOURITE_FIELDS_BY_KIND[kind];
+  const key = getAlertKey({ kind, chargerId });
+  const status = useSelector(selectStatusesByKey)[key];
+  const canDeliver = useSelector(selectCanDeliver);
+  const isConnected = useSelector(selectIsConnected);
+  const isQueued = favourite[field] && canDeliver && !status && !isConnected;
+
+  async function turnOn() {
+    if (await requestAlertPermission('notifications')) {
+      dispatch(enableServerAlerts());
+      dispatch(deleteAlertStatus(key));
+      dispatch(updateFavourite(chargerId, { [field]: true }));
+    }
+  }
+
+  return (
+    <AlertToggle
+      icon={ALERT_ICONS[kind]}
+      label={label}
+      description={isQueued ? "Starts when you're back online" : null}
+      isOn={Boolean(favourite[field])}
+      isPaused={!canDeliver || status in PAUSE_MESSAGES_BY_STATUS}
+      pauseMessage={PAUSE_MESSAGES_BY_STATUS[status]}
+      onTurnOn={turnOn}
+      onTurnOff={() => dispatch(updateFavourite(chargerId, { [field]: false }))}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import {
+  freeOneStall,
+  getButton,
+  openFullCharger,
+  requestNotification,
+} from '../support/alerts.mjs';
+import { defineScene } from '../support/scene.mjs';
+
+defineScene('notify-available', openFullCharger);
+
+defineScene('notify-active', requestNotification);
+
+defineScene('notify-fired-banner', async fixtures => {
+  await freeOneStall(fixtures.server, await requestNotification(fixtures));
+  await fixtures.device.page.getByText(/^Alert fired at/).waitFor();
+});
+
+defineScene('notify-offline', async fixtures => {
+  await openFullCharger(fixtures);
+  await fixtures.device.setOnline(false);
+  await fixtures.device.page.getByText('Notify me needs a connection.').waitFor();
+});
+
+defineScene('notify-permission-hint', async fixtures => {
+  const { page } = fixtures.device;
+  await fixtures.device.setPermission('notifications', 'blocked');
+  await openFullCharger(fixtures);
+  await getButton(page, 'Notify me').click();
+  await getButton(page, 'Open settings').waitFor();
+});

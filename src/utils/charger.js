@@ -14,6 +14,8 @@ export function getCounts({ free, total, dcFree, dcTotal }, current) {
   return { free, total };
 }
 
+export const getFreeCount = (charger, current) => getCounts(charger.liveStatus, current).free;
+
 /** Returns 'free', 'full' or 'unknown', which are also the names of their theme tones. */
 export function getAvailability({ free, total }) {
   if (total === 0) {
@@ -23,7 +25,7 @@ export function getAvailability({ free, total }) {
 }
 
 export const countChargersWithFreeConnector = (chargers, current) =>
-  chargers.filter(charger => getCounts(charger.liveStatus, current).free > 0).length;
+  chargers.filter(charger => getFreeCount(charger, current) > 0).length;
 
 export const hasBothCurrents = charger =>
   charger.hasDC && charger.connectors.some(connector => connector.current === 'AC');
@@ -57,7 +59,7 @@ export const isNamedAfterAddress = charger =>
 /** The other chargers with a free connector of `current`, nearest to `charger` first. */
 export function findFreeAlternatives(chargers, charger, current) {
   const alternatives = chargers.filter(
-    other => other.id !== charger.id && getCounts(other.liveStatus, current).free > 0,
+    other => other.id !== charger.id && getFreeCount(other, current) > 0,
   );
   return sortByDistance(alternatives, charger);
 }

@@ -1,4 +1,5 @@
-import { getCounts } from './charger';
+import { groupBy } from './array';
+import { getFreeCount } from './charger';
 import { sortByDistance } from './distance';
 import { includesAllWords, normalizeText, splitIntoWords } from './text';
 
@@ -44,16 +45,14 @@ export function sortChargers(chargers, { sortMode, origin, current }) {
   const free = [];
   const notFree = [];
   for (const charger of nearestFirst) {
-    (getCounts(charger.liveStatus, current).free > 0 ? free : notFree).push(charger);
+    (getFreeCount(charger, current) > 0 ? free : notFree).push(charger);
   }
   return free.concat(notFree);
 }
 
 /** The distinct values of one charger field, the most frequent first. */
 export function listFieldValues(chargers, fieldName) {
-  const countsByValue = new Map();
-  for (const { [fieldName]: value } of chargers) {
-    countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1);
-  }
-  return [...countsByValue].sort((first, second) => second[1] - first[1]).map(([value]) => value);
+  return groupBy(chargers, charger => charger[fieldName])
+    .sort(([, first], [, second]) => second.length - first.length)
+    .map(([value]) => value);
 }

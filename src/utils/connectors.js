@@ -1,18 +1,21 @@
+import { groupBy } from './array';
 import { sortNaturally } from './text';
 
+const getGroupKey = ({ plugType, current, powerKw, pricePerKwh }) =>
+  [plugType, current, powerKw, pricePerKwh].join('/');
+
 /** Groups connectors by plug type, current, power and rate: fastest group first, lots in order. */
-export function groupConnectors(connectors) {
-  const groupsByKey = new Map();
-  for (const connector of sortNaturally(connectors, ({ position }) => position)) {
-    const { plugType, current, powerKw, pricePerKwh } = connector;
-    const key = [plugType, current, powerKw, pricePerKwh].join('/');
-    if (!groupsByKey.has(key)) {
-      groupsByKey.set(key, { key, plugType, current, powerKw, pricePerKwh, connectors: [] });
-    }
-    groupsByKey.get(key).connectors.push(connector);
-  }
-  return [...groupsByKey.values()].sort((first, second) => second.powerKw - first.powerKw);
+export function groupConnectors(allConnectors) {
+  const sortedConnectors = sortNaturally(allConnectors, ({ position }) => position);
+  return groupBy(sortedConnectors, getGroupKey)
+    .map(([key, connectors]) => {
+      const { plugType, current, powerKw, pricePerKwh } = connectors[0];
+      return { key, plugType, current, powerKw, pricePerKwh, connectors };
+    })
+    .sort((first, second) => second.powerKw - first.powerKw);
 }
+
+export const groupByPosition = connectors => groupBy(connectors, ({ position }) => position);
 
 export const countByStatus = (connectors, status) =>
   connectors.filter(connector => connector.status === status).length;

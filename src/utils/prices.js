@@ -1,4 +1,4 @@
-import { getCounts } from './charger';
+import { getFreeCount } from './charger';
 import { getDistanceMeters } from './distance';
 
 export const RANKING_LENGTH = 20;
@@ -16,7 +16,7 @@ export function listPricedChargers(chargers, { current, district, origin, isNear
       charger,
       price: current === 'DC' ? charger.minDcPrice : charger.minAcPrice,
       distance: origin ? getDistanceMeters(origin, charger) : 0,
-      freeCount: getCounts(charger.liveStatus, current).free,
+      freeCount: getFreeCount(charger, current),
     }))
     .filter(
       ({ charger, price, distance }) =>

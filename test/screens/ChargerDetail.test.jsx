@@ -104,7 +104,7 @@ describe('connectors', () => {
 
     await pressButton('Show all 9');
 
-    expect(screen.getAllByText('B3 · Lot 41')).toHaveLength(9);
+    expect(screen.getAllByText('Free')).toHaveLength(9);
   });
 
   test('are told apart from stalls when they outnumber them', async () => {

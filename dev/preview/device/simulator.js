@@ -2,6 +2,7 @@ import { createSocketPushService } from '../../../src/services/socketPushService
 import { createEmitter } from '../../../src/utils/emitter';
 import { createFakeAdapters } from '../../fakes/fakeAdapters';
 import { LANDMARKS } from '../landmarks';
+import { FakeMapView } from '../map/FakeMapView';
 import { createCloudFavouriteStore } from './cloudFavouriteStore';
 import { createTabStorage } from './storage';
 
@@ -89,6 +90,7 @@ export function createSimulator() {
       ...fakes,
       apiUrl: `${location.origin}/api/${state.settings.deviceId}`,
       appearance: { setColorScheme() {} },
+      MapView: FakeMapView,
       createPushService: createSocketPushService,
       favouriteStore: createCloudFavouriteStore(
         () => state.settings.isOnline && state.settings.isCloudAvailable,

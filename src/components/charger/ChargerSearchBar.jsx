@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { RADIUS } from '../../config/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { selectActiveFilterCount, selectFilters, setSearchQuery } from '../../store/filtersSlice';
 import { GlyphButton } from '../common/GlyphButton';
 import { SearchField } from '../common/SearchField';
@@ -15,6 +16,7 @@ export function ChargerSearchBar({ isFloating }) {
   const dispatch = useDispatch();
   const { searchQuery } = useSelector(selectFilters);
   const activeFilterCount = useSelector(selectActiveFilterCount);
+  const isNarrowScreen = useIsNarrowScreen();
   const sheetRef = useRef(null);
   const shadow = isFloating && shadows.floating;
 
@@ -27,7 +29,7 @@ export function ChargerSearchBar({ isFloating }) {
     <View style={styles.bar}>
       <SearchField
         label="Search chargers"
-        placeholder="Name, address or operator"
+        placeholder={isNarrowScreen ? 'Name or address' : 'Name, address or operator'}
         value={searchQuery}
         onChangeText={text => dispatch(setSearchQuery(text))}
         style={[styles.field, shadow]}

@@ -1,4 +1,4 @@
-import { describeError } from '../../api/errors';
+import { describeError, getErrorCode } from '../../api/errors';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { EmptyState } from './EmptyState';
 
@@ -7,6 +7,15 @@ export function QueryFallback({ query, skeleton }) {
   const isOffline = useIsOffline(query);
   if (!query.error) {
     return skeleton;
+  }
+  if (getErrorCode(query.error) === 'not_found') {
+    return (
+      <EmptyState
+        icon="map-marker-question-outline"
+        title="Not found"
+        message={describeError(query.error)}
+      />
+    );
   }
   return (
     <EmptyState

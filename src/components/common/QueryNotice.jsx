@@ -24,12 +24,12 @@ export function QueryErrorNotice({ query, style }) {
   );
 }
 
-/** The offline banner, retry row or stale warning above cached content, when one applies. */
+/** The offline banner, retry row or stale warning above content from the snapshot at `takenAt`. */
 export function QueryNotice({ query, takenAt, style }) {
   const isOffline = useIsOffline(query);
   const { time, staleTime } = useFreshness(takenAt);
   const noticeProps = { style, action: getRetryAction(query) };
-  if (!query.data) {
+  if (!takenAt) {
     return null;
   }
   if (isOffline) {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { FONT_FAMILY, RADIUS } from '../../config/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useMotionStyle } from '../../hooks/useMotionStyle';
 import { Glyph } from '../common/Glyph';
 import { ThemedText } from '../common/ThemedText';
@@ -33,6 +34,7 @@ function RaisedIndicator({ icon, centerX }) {
 /** React Navigation's `tabBar`. Each screen's options give its `iconName`. */
 export function RaisedTabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   const [width, setWidth] = useState(0);
   const getIconName = route => descriptors[route.key].options.iconName;
 
@@ -67,7 +69,7 @@ export function RaisedTabBar({ state, descriptors, navigation, insets }) {
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.2}
-              style={!isSelected && styles.unselectedLabel}
+              style={[isNarrowScreen && styles.narrowLabel, !isSelected && styles.unselectedLabel]}
             >
               {route.name}
             </ThemedText>
@@ -93,6 +95,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.tabBar,
   },
   tab: { flex: 1, alignItems: 'center', gap: 4, paddingTop: 12, paddingBottom: 6 },
+  narrowLabel: { fontSize: 10.5 },
   unselectedLabel: { fontFamily: FONT_FAMILY.semiBold },
   indicator: {
     position: 'absolute',

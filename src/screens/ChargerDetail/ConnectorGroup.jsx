@@ -7,7 +7,7 @@ import { Glyph } from '../../components/common/Glyph';
 import { Tag } from '../../components/common/Tag';
 import { Caption, ThemedText } from '../../components/common/ThemedText';
 import { RADIUS } from '../../config/theme';
-import { countByStatus } from '../../utils/connectors';
+import { countByStatus, groupByPosition } from '../../utils/connectors';
 import { joinDetails } from '../../utils/format';
 import { formatDuration } from '../../utils/time';
 
@@ -74,10 +74,14 @@ export function ConnectorGroup({ group, takenAt, isStale }) {
         <RateLabel price={group.pricePerKwh} />
       </View>
       <View style={styles.connectors}>
-        {shownConnectors.map(connector => (
-          <View accessible key={connector.id} style={styles.connector}>
-            <Caption style={styles.position}>{connector.position || 'Lot not published'}</Caption>
-            <Tag {...getStatusTag(connector, takenAt, isStale)} />
+        {groupByPosition(shownConnectors).map(([position, connectors]) => (
+          <View accessible key={position} style={styles.positionRow}>
+            <Caption style={styles.position}>{position || 'Lot not published'}</Caption>
+            <View style={styles.statusTags}>
+              {connectors.map(connector => (
+                <Tag key={connector.id} {...getStatusTag(connector, takenAt, isStale)} />
+              ))}
+            </View>
           </View>
         ))}
         {isCollapsible && (
@@ -104,6 +108,7 @@ const styles = StyleSheet.create({
   },
   flexibleText: { flex: 1 },
   connectors: { gap: 8, marginLeft: PLUG_TILE_SIZE + 12 },
-  connector: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  positionRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  statusTags: { maxWidth: '100%', alignItems: 'flex-end', gap: 4 },
   position: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
 });

@@ -14,6 +14,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { LIST_CONTENT_STYLE, ScreenView } from '../../components/layout/ScreenView';
 import { useFilteredChargerList } from '../../hooks/useChargerList';
 import { useFreshness } from '../../hooks/useFreshness';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOpenCharger } from '../../hooks/useOpenCharger';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { refreshPosition, selectPosition } from '../../store/deviceSlice';
@@ -45,6 +46,7 @@ export function ChargersScreen() {
   const dispatch = useDispatch();
   const { query, chargers, takenAt } = useFilteredChargerList();
   const { time, staleTime } = useFreshness(takenAt);
+  const isOffline = useIsOffline(query);
   const filters = useSelector(selectFilters);
   const current = useSelector(selectFilterCurrent);
   const origin = useSelector(selectPosition);
@@ -80,7 +82,7 @@ export function ChargersScreen() {
       <ScreenHeader
         title="Chargers"
         subtitle={getSubtitle({ chargers, current, time, staleTime })}
-        isLive={Boolean(time) && !staleTime}
+        isLive={query.isSuccess && !isOffline && !staleTime}
       >
         <ChargerSearchBar />
       </ScreenHeader>

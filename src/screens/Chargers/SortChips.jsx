@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { ChoiceChip } from '../../components/common/ChoiceChip';
 import { GUTTER } from '../../config/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { locateUser, selectPosition } from '../../store/deviceSlice';
 import { selectFilters, setSortMode, toggleDcOnly } from '../../store/filtersSlice';
 
@@ -15,6 +16,7 @@ export function SortChips() {
   const dispatch = useDispatch();
   const { sortMode, isDcOnly } = useSelector(selectFilters);
   const position = useSelector(selectPosition);
+  const hasIcons = !useIsNarrowScreen();
   const appliedSortMode = sortMode === 'nearMe' && !position ? 'name' : sortMode;
 
   function selectSortMode(mode) {
@@ -38,7 +40,7 @@ export function SortChips() {
             key={option.sortMode}
             role="radio"
             label={option.label}
-            icon={option.icon}
+            icon={hasIcons && option.icon}
             isSelected={option.sortMode === appliedSortMode}
             onPress={() => selectSortMode(option.sortMode)}
           />
@@ -47,7 +49,7 @@ export function SortChips() {
       <ChoiceChip
         label="DC"
         aria-label="DC only"
-        icon="flash"
+        icon={hasIcons && 'flash'}
         isSelected={isDcOnly}
         onPress={() => dispatch(toggleDcOnly())}
       />

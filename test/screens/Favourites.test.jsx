@@ -30,6 +30,18 @@ async function openFavouritesWith(charger, phone = createPhone()) {
   await openTab('Favourites');
 }
 
+/** Opens Favourites on a phone that receives `changes` to a favourite from another phone. */
+async function openWithSyncedChanges(changes) {
+  const cloud = createFakeCloud();
+  const otherRuntime = await startRuntime(createPhone({ cloud }));
+  await dispatchAndWait(otherRuntime, starCharger(FUNAN, null));
+  await dispatchAndWait(otherRuntime, updateFavourite(FUNAN.id, changes));
+  const phone = createPhone({ cloud });
+  await renderApp(phone);
+  await openTab('Favourites');
+  return phone;
+}
+
 describe('starring', () => {
   test('there are no favourites at first', async () => {
     await renderApp();
@@ -167,14 +179,7 @@ describe('the arrival toggle', () => {
   });
 
   test('that arrives through sync is paused, without a prompt', async () => {
-    const cloud = createFakeCloud();
-    const otherRuntime = await startRuntime(createPhone({ cloud }));
-    await dispatchAndWait(otherRuntime, starCharger(FUNAN, null));
-    await dispatchAndWait(otherRuntime, updateFavourite(FUNAN.id, { alertArrival: true }));
-    const phone = createPhone({ cloud });
-
-    await renderApp(phone);
-    await openTab('Favourites');
+    const phone = await openWithSyncedChanges({ alertArrival: true });
 
     expect(screen.getByText('Paused on this phone')).toBeVisible();
     expect(listPrompts(phone)).toEqual([]);
@@ -187,17 +192,6 @@ describe('the server alert toggles', () => {
   beforeEach(() => {
     alerts = addAlertRoutes(server);
   });
-
-  async function openWithSyncedPriceAlert() {
-    const cloud = createFakeCloud();
-    const otherRuntime = await startRuntime(createPhone({ cloud }));
-    await dispatchAndWait(otherRuntime, starCharger(FUNAN, null));
-    await dispatchAndWait(otherRuntime, updateFavourite(FUNAN.id, { alertPrice: true }));
-    const phone = createPhone({ cloud });
-    await renderApp(phone);
-    await openTab('Favourites');
-    return phone;
-  }
 
   test.each([
     ['Last free stall', 'lastFree'],
@@ -221,15 +215,21 @@ describe('the server alert toggles', () => {
   });
 
   test('that arrive through sync are paused, without a prompt or a registration', async () => {
-    const phone = await openWithSyncedPriceAlert();
+    const phone = await openWithSyncedChanges({ alertPrice: true });
 
     expect(screen.getByText('Paused on this phone')).toBeVisible();
     expect(phone.showPrompt).not.toHaveBeenCalled();
     expect(alerts.install).toBeNull();
   });
 
+  test('that are paused are counted in the summary', async () => {
+    await openWithSyncedChanges({ alertPrice: true, alertLastFree: true });
+
+    expect(screen.getByText('2 alerts on · 2 paused')).toBeVisible();
+  });
+
   test('that are paused subscribe on Resume', async () => {
-    await openWithSyncedPriceAlert();
+    await openWithSyncedChanges({ alertPrice: true });
 
     await pressButton('Resume');
 

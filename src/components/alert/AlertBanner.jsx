@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { SECOND_MS } from '../../config/constants';
-import { RADIUS } from '../../config/theme';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../config/theme';
 import { useMotionStyle } from '../../hooks/useMotionStyle';
 import { dismissBanner, selectBanners } from '../../store/inboxSlice';
 import { GlyphButton } from '../common/GlyphButton';
@@ -47,26 +47,23 @@ function BannerCard({ notification: { id, kind, title, body, chargerId } }) {
     }
   }
 
-  const cardStyle = {
-    top: insets.top + 4,
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-  };
+  // Below the toolbar, so that Back stays within reach. White stands out on the header in both schemes.
+  const cardStyle = { top: insets.top + MIN_TOUCH_SIZE + 4, backgroundColor: colors.onHeader };
   return (
     <Animated.View style={[styles.card, shadows.floating, cardStyle, slideStyle]}>
       <Touchable aria-label={`${title}. ${body}`} onPress={openSubject} style={styles.content}>
         <GlyphTile icon={ALERT_ICONS[kind]} tone="accent" />
         <View style={styles.text}>
-          <ThemedText variant="titleSmall" numberOfLines={2}>
+          <ThemedText variant="titleSmall" color="header" numberOfLines={2}>
             {title}
           </ThemedText>
-          <Caption>{body}</Caption>
+          <Caption color="header">{body}</Caption>
         </View>
       </Touchable>
       <GlyphButton
         icon="close"
         label="Dismiss"
-        color={colors.onSurfaceVariant}
+        color={colors.header}
         size={20}
         onPress={() => dispatch(dismissBanner(id))}
       />
@@ -88,7 +85,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: 4,
-    borderWidth: 1,
     borderRadius: RADIUS.tabBar,
   },
   content: {

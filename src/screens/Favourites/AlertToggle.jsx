@@ -3,20 +3,13 @@ import { Divider } from 'react-native-paper';
 import { Notice } from '../../components/common/Notice';
 import { ToggleRow } from '../../components/common/ToggleRow';
 
-/** `isPaused` means that this phone cannot deliver the alert, such as one turned on elsewhere. */
-export function AlertToggle({
-  isOn,
-  isPaused,
-  pauseMessage = 'Paused on this phone',
-  onTurnOn,
-  onTurnOff,
-  ...rowProps
-}) {
+/** `pauseMessage` says why an alert that is on cannot be delivered, and is otherwise null. */
+export function AlertToggle({ isOn, pauseMessage, onTurnOn, onTurnOff, ...rowProps }) {
   return (
     <>
       <Divider />
       <ToggleRow {...rowProps} isOn={isOn} onChange={isOn ? onTurnOff : onTurnOn} />
-      {isOn && isPaused && (
+      {pauseMessage && (
         <Notice
           icon="pause-circle-outline"
           message={pauseMessage}

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
-import { selectHasGeofencingFailed, selectPermissions } from '../../store/deviceSlice';
+import { selectPermissions } from '../../store/deviceSlice';
 import { updateFavourite } from '../../store/favouritesSlice';
 import { AlertToggle } from './AlertToggle';
 
-export function ArrivalAlertToggle({ favourite, requestAlertPermission }) {
+export function ArrivalAlertToggle({ favourite, pauseMessage, requestAlertPermission }) {
   const dispatch = useDispatch();
-  const { notifications, backgroundLocation } = useSelector(selectPermissions);
-  const hasGeofencingFailed = useSelector(selectHasGeofencingFailed);
+  const { backgroundLocation } = useSelector(selectPermissions);
   const [isExplaining, setIsExplaining] = useState(false);
   const setAlert = alertArrival => dispatch(updateFavourite(favourite.chargerId, { alertArrival }));
 
@@ -36,9 +35,7 @@ export function ArrivalAlertToggle({ favourite, requestAlertPermission }) {
         icon="map-marker-radius-outline"
         label="When I arrive nearby"
         isOn={favourite.alertArrival}
-        isPaused={
-          notifications !== 'granted' || backgroundLocation !== 'granted' || hasGeofencingFailed
-        }
+        pauseMessage={pauseMessage}
         onTurnOn={turnOn}
         onTurnOff={() => setAlert(false)}
       />

@@ -10,9 +10,10 @@ import { Touchable } from '../../components/common/Touchable';
 import { CURRENT_OPTIONS } from '../../config/constants';
 import { useAlertPermission } from '../../hooks/useAlertPermission';
 import { updateFavourite } from '../../store/favouritesSlice';
-import { formatQuantity } from '../../utils/format';
+import { formatQuantity, joinDetails } from '../../utils/format';
 import { ArrivalAlertToggle } from './ArrivalAlertToggle';
 import { ServerAlertToggle } from './ServerAlertToggle';
+import { usePauseMessages } from './usePauseMessages';
 
 export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpanded }) {
   const { colors } = useTheme();
@@ -21,6 +22,12 @@ export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpand
   const { requestAlertPermission, refusedPermission } = useAlertPermission();
   const { chargerId, alertLastFree, alertPrice, alertArrival } = favourite;
   const alertCount = [alertLastFree, alertPrice, alertArrival].filter(Boolean).length;
+  const pauseMessages = usePauseMessages(favourite);
+  const pausedCount = Object.values(pauseMessages).filter(Boolean).length;
+  const summary = joinDetails(
+    alertCount > 0 ? `${formatQuantity(alertCount, 'alert')} on` : 'No alerts on',
+    pausedCount > 0 && `${pausedCount} paused`,
+  );
   const toggleProps = { favourite, requestAlertPermission };
   return (
     <>
@@ -32,7 +39,7 @@ export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpand
       >
         <Glyph name="bell-outline" color={colors.onSurfaceVariant} size={22} />
         <ThemedText variant="labelMedium" style={styles.summaryText}>
-          {alertCount > 0 ? `${formatQuantity(alertCount, 'alert')} on` : 'No alerts on'}
+          {summary}
         </ThemedText>
         <Glyph name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.onSurface} />
       </Touchable>
@@ -47,9 +54,19 @@ export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpand
               style={styles.spacedBelow}
             />
           )}
-          <ServerAlertToggle kind="lastFree" label="Last free stall" {...toggleProps} />
-          <ServerAlertToggle kind="price" label="Price changes" {...toggleProps} />
-          <ArrivalAlertToggle {...toggleProps} />
+          <ServerAlertToggle
+            kind="lastFree"
+            label="Last free stall"
+            pauseMessage={pauseMessages.lastFree}
+            {...toggleProps}
+          />
+          <ServerAlertToggle
+            kind="price"
+            label="Price changes"
+            pauseMessage={pauseMessages.price}
+            {...toggleProps}
+          />
+          <ArrivalAlertToggle pauseMessage={pauseMessages.arrival} {...toggleProps} />
           <PermissionNotice permissionName={refusedPermission} style={styles.spacedBelow} />
           {(alertLastFree || alertPrice) && (
             <Caption style={styles.spacedBelow}>

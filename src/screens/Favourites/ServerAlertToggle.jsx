@@ -5,29 +5,27 @@ import {
   deleteAlertStatus,
   enableServerAlerts,
   getAlertKey,
-  selectCanDeliver,
   selectStatusesByKey,
 } from '../../store/alertsSlice';
 import { selectIsConnected } from '../../store/deviceSlice';
 import { updateFavourite } from '../../store/favouritesSlice';
 import { AlertToggle } from './AlertToggle';
 
-const PAUSE_MESSAGES_BY_STATUS = {
-  refused: "Paused: an alert couldn't be delivered",
-  overLimit: 'Paused: too many alerts are on',
-  rejected: "Paused: the server can't follow this charger",
-};
-
 /** `kind` is 'lastFree' or 'price'. */
-export function ServerAlertToggle({ favourite, kind, label, requestAlertPermission }) {
+export function ServerAlertToggle({
+  favourite,
+  kind,
+  label,
+  pauseMessage,
+  requestAlertPermission,
+}) {
   const dispatch = useDispatch();
   const { chargerId } = favourite;
   const field = FAVOURITE_FIELDS_BY_KIND[kind];
   const key = getAlertKey({ kind, chargerId });
   const status = useSelector(selectStatusesByKey)[key];
-  const canDeliver = useSelector(selectCanDeliver);
   const isConnected = useSelector(selectIsConnected);
-  const isQueued = favourite[field] && canDeliver && !status && !isConnected;
+  const isQueued = favourite[field] && !pauseMessage && !status && !isConnected;
 
   async function turnOn() {
     if (await requestAlertPermission('notifications')) {
@@ -43,8 +41,7 @@ export function ServerAlertToggle({ favourite, kind, label, requestAlertPermissi
       label={label}
       description={isQueued ? "Starts when you're back online" : null}
       isOn={Boolean(favourite[field])}
-      isPaused={!canDeliver || status in PAUSE_MESSAGES_BY_STATUS}
-      pauseMessage={PAUSE_MESSAGES_BY_STATUS[status]}
+      pauseMessage={pauseMessage}
       onTurnOn={turnOn}
       onTurnOff={() => dispatch(updateFavourite(chargerId, { [field]: false }))}
     />

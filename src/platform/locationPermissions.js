@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import {
   check,
+  checkLocationAccuracy,
   checkMultiple,
   PERMISSIONS,
   request,
@@ -42,6 +43,10 @@ async function resolveBackgroundStatus(resolveMultiple, resolveSingle) {
     Platform.OS === 'ios' || Platform.Version >= FIRST_API_LEVEL_WITH_BACKGROUND_PERMISSION;
   if (preciseStatus !== 'granted' || !needsBackgroundPermission) {
     return preciseStatus;
+  }
+  // iOS reports the permission as granted with Precise Location off, but monitors no region.
+  if (Platform.OS === 'ios' && (await checkLocationAccuracy()) === 'reduced') {
+    return 'blocked';
   }
   return toStatus([await resolveSingle(BACKGROUND_PERMISSION[Platform.OS])]);
 }

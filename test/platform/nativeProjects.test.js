@@ -16,6 +16,14 @@ test.each(fontFileNames)('iOS bundles and registers %s', fileName => {
   expect(readText('ios/Kosong/Info.plist')).toContain(`<string>${fileName}</string>`);
 });
 
+// An app that is built with the iOS 27 SDK and has no scene delegate crashes at launch.
+test('iOS declares and compiles a scene delegate', () => {
+  expect(readText('ios/Kosong/Info.plist')).toContain('$(PRODUCT_MODULE_NAME).SceneDelegate');
+  expect(readText('ios/Kosong.xcodeproj/project.pbxproj')).toContain(
+    'SceneDelegate.swift in Sources',
+  );
+});
+
 test.each(['backup_rules.xml', 'data_extraction_rules.xml'])(
   "Android's %s includes only the favourites storage",
   fileName => {

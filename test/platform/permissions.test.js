@@ -55,6 +55,14 @@ describe('backgroundLocation', () => {
     expect(await permissions.check('backgroundLocation')).toBe('denied');
   });
 
+  test('is blocked with only approximate access on iOS', async () => {
+    const { permissions, RNPermissions } = await launchAdapters();
+    RNPermissions.check.mockResolvedValue('granted');
+    RNPermissions.checkLocationAccuracy.mockResolvedValue('reduced');
+
+    expect(await permissions.check('backgroundLocation')).toBe('blocked');
+  });
+
   test('follows foreground access before Android 10', async () => {
     const { permissions, RNPermissions } = await launchAdapters({
       platform: 'android',

@@ -9,6 +9,7 @@ function createFakePermissionsModule() {
     answers,
     check: jest.fn(async permission => statuses[permission] ?? 'denied'),
     request: jest.fn(async permission => answers[permission] ?? statuses[permission] ?? 'denied'),
+    checkLocationAccuracy: resolveWith('full'),
     openSettings: resolveWith(),
   };
 }

@@ -1,6 +1,7 @@
 import notifee, { AndroidImportance, AndroidStyle, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { ANDROID_NOTIFICATION_OPTIONS, escapeHtml } from './androidNotificationOptions';
+import { createUrlBuffer } from './urlBuffer';
 import { createEmitter } from '../utils/emitter';
 
 const ALERT_CHANNEL = {
@@ -27,10 +28,12 @@ async function createAndroidContent({ title, body }) {
 
 export function createNotifications() {
   const pressEmitter = createEmitter();
+  const urlBuffer = createUrlBuffer();
 
   async function handleEvent({ type, detail }) {
     const url = detail.notification?.data?.url;
     if (type === EventType.PRESS && url) {
+      urlBuffer.storeUrl(url);
       await pressEmitter.emit(url);
     }
   }
@@ -47,11 +50,18 @@ export function createNotifications() {
       await notifee.displayNotification({ ...content, id: String(id), data: { url } });
     },
 
-    onPress: pressEmitter.subscribe,
+    onPress(listener) {
+      const unsubscribe = pressEmitter.subscribe(listener);
+      urlBuffer.setEnabled(false);
+      return () => {
+        unsubscribe();
+        urlBuffer.setEnabled(true);
+      };
+    },
 
     async getInitialUrl() {
       const initial = await notifee.getInitialNotification();
-      return initial?.notification.data?.url ?? null;
+      return urlBuffer.takeUrl() ?? initial?.notification.data?.url ?? null;
     },
   };
 }

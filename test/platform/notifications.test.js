@@ -90,3 +90,39 @@ test.each([
 
   expect(await notifications.getInitialUrl()).toBe(expectedUrl);
 });
+
+describe('getInitialUrl after a background launch', () => {
+  test('resolves to a press that preceded the first listener', async () => {
+    const { notifications, phone } = await launchAdapters({ appState: 'background' });
+
+    await phone.emitEvent(EVENT_NAME, pressEvent);
+
+    expect(await notifications.getInitialUrl()).toBe(url);
+  });
+
+  test('resolves to a link that preceded the first listener', async () => {
+    const { notifications, phone } = await launchAdapters({ appState: 'background' });
+
+    await phone.emitEvent('url', { url });
+
+    expect(await notifications.getInitialUrl()).toBe(url);
+  });
+
+  test('resolves to a press only once', async () => {
+    const { notifications, phone } = await launchAdapters({ appState: 'background' });
+    await phone.emitEvent(EVENT_NAME, pressEvent);
+
+    await notifications.getInitialUrl();
+
+    expect(await notifications.getInitialUrl()).toBeNull();
+  });
+
+  test('omits a press that a listener received', async () => {
+    const { notifications, phone } = await launchAdapters({ appState: 'background' });
+    notifications.onPress(jest.fn());
+
+    await phone.emitEvent(EVENT_NAME, pressEvent);
+
+    expect(await notifications.getInitialUrl()).toBeNull();
+  });
+});

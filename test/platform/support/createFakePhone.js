@@ -11,7 +11,8 @@ export function flushPromises() {
  */
 export function createFakePhone({ platform = 'ios', apiLevel = 34, appState = 'active' } = {}) {
   const reactNative = require('react-native');
-  const { AppRegistry, AppState, DeviceEventEmitter, NativeModules, Platform } = reactNative;
+  const { AppRegistry, AppState, DeviceEventEmitter, Linking, NativeModules, Platform } =
+    reactNative;
 
   const nativeModules = createFakeNativeModules();
   Object.assign(NativeModules, nativeModules);
@@ -25,6 +26,10 @@ export function createFakePhone({ platform = 'ios', apiLevel = 34, appState = 'a
   AppState.currentState = appState;
   AppState.addEventListener.mockImplementation((type, listener) =>
     DeviceEventEmitter.addListener(`appState.${type}`, listener),
+  );
+
+  Linking.addEventListener.mockImplementation((type, listener) =>
+    DeviceEventEmitter.addListener(type, listener),
   );
 
   const headlessTaskProviders = new Map();

@@ -15,7 +15,8 @@ export function startDeviceMonitor({ adapters, store }) {
     store.dispatch(setForeground(isForeground));
     focusManager.setFocused(isForeground);
     await store.dispatch(refreshPermissions());
-    if (isForeground) {
+    // Under the location prompt the permission is still unanswered, and would read as denied.
+    if (appState === 'active') {
       await store.dispatch(refreshPosition());
     }
   }

@@ -9,7 +9,7 @@ import { openTab } from './support/map.mjs';
 
 const METERS_PER_DEGREE = 111_195;
 // Singapore lies at 1.2 to 1.5 degrees north and 103.6 to 104.1 degrees east.
-const COORDINATE = /\b(1\.[2-4]\d{2,}|10[34]\.\d{2,})/;
+const COORDINATE = /(?<![\d.])(1\.[2-4]\d{2,}|10[34]\.\d{2,})/;
 
 const isInTheEast = ({ region }) => region === 'East';
 
@@ -47,6 +47,9 @@ test('acceptance 12: arriving 200 m from a favourite alerts locally and sends no
   await page.getByRole('button', { name: 'Continue' }).click();
   await device.answerPrompt('allow');
   await expect(page.getByRole('switch', { name: 'When I arrive nearby' })).toBeChecked();
+  expect(device.traffic.map(({ path }) => path)).toEqual(
+    expect.arrayContaining(['/chargers', '/websocket']),
+  );
   const requestCount = device.traffic.length;
 
   await device.setPosition({ lat: charger.lat + 200 / METERS_PER_DEGREE, lng: charger.lng });
@@ -61,3 +64,23 @@ test('acceptance 12: arriving 200 m from a favourite alerts locally and sends no
   );
   expect(JSON.stringify(device.traffic)).not.toMatch(COORDINATE);
 });
+
+// Acceptance 12 asserts an absence, so these show that it would detect each kind of leak.
+const LEAKS_BY_CHANNEL = {
+  'query string': url => fetch(`${url}/features?${encodeURIComponent('near=1.3521')}`),
+  header: url => fetch(`${url}/features`, { headers: { 'X-Position': '1.3521' } }),
+  'request body': url => fetch(`${url}/features`, { method: 'POST', body: '{"lng":103.98}' }),
+  beacon: url => navigator.sendBeacon(`${url}/features`, '{"lng":103.98}'),
+  'WebSocket frame': url => {
+    const socket = new WebSocket(`${url.replace(/^http/, 'ws')}/websocket`);
+    socket.onopen = () => socket.send('{"lat":1.3521}');
+  },
+};
+
+for (const [channel, sendLeak] of Object.entries(LEAKS_BY_CHANNEL)) {
+  test(`the recorded traffic reveals a coordinate in a ${channel}`, async ({ device }) => {
+    await device.page.evaluate(sendLeak, new URL('/api/leaking-device', device.page.url()).href);
+
+    await expect.poll(() => JSON.stringify(device.traffic)).toMatch(COORDINATE);
+  });
+}

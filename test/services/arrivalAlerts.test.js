@@ -108,6 +108,16 @@ describe('notification', () => {
     expect(restartedPhone.notifications.displayedNotifications).toEqual([]);
   });
 
+  test('causes no request in the foreground', async () => {
+    const { phone, server } = await startWithArrivalAlerts();
+    const requestCount = server.requests.length;
+
+    await arrive(phone);
+    await advanceTime(MINUTE_MS / 2);
+
+    expect(server.requests).toHaveLength(requestCount);
+  });
+
   test('is shown without a request when the system starts the closed app', async () => {
     const { phone, server } = await startWithArrivalAlerts();
     await setAppState('background');

@@ -5,6 +5,8 @@ const MAX_GROUP_COUNT = 150;
 const RADIUS_POINTS = 56;
 // Chargers that are still clustered at this zoom share a site: no zoom separates them.
 const MAX_ZOOM = 18;
+// A level applies from this far below its zoom, where its radius still exceeds a marker's width.
+const ZOOM_TOLERANCE = 0.25;
 
 /** Clusters `chargers` by position only, so that one index serves every status refresh. */
 export function createClusterIndex(chargers) {
@@ -12,6 +14,8 @@ export function createClusterIndex(chargers) {
     radius: RADIUS_POINTS,
     extent: TILE_SIZE,
     maxZoom: MAX_ZOOM,
+    // Without a JIT compiler, scanning the default 64 points of a leaf costs more than a deeper tree.
+    nodeSize: 8,
     // Each cluster keeps its members, because getLeaves would search the tree on every query.
     map: ({ indexes }) => ({ indexes }),
     reduce(cluster, { indexes }) {
@@ -43,7 +47,8 @@ export function createClusterIndex(chargers) {
      * `chargers`. `expansionZoom` is null for one charger, and for several at one site.
      */
     findGroups(region, zoom) {
-      const features = findFeatures(getRegionBounds(region), Math.min(Math.floor(zoom), MAX_ZOOM));
+      const level = Math.min(Math.floor(zoom + ZOOM_TOLERANCE), MAX_ZOOM);
+      const features = findFeatures(getRegionBounds(region), level);
       return features.map(({ geometry: { coordinates }, properties }) => ({
         lat: coordinates[1],
         lng: coordinates[0],

@@ -32,8 +32,8 @@ function describePin(members, { current, staleTime, selectedId }) {
 function describeCluster(members, { current, staleTime }) {
   const chargerCounts = { free: 0, full: 0, unknown: 0 };
   for (const member of members) {
-    chargerCounts[staleTime ? 'unknown' : getAvailability(getCounts(member.liveStatus, current))] +=
-      1;
+    const counts = getCounts(member.liveStatus, current);
+    chargerCounts[staleTime ? 'unknown' : getAvailability(counts)] += 1;
   }
   const status = staleTime ? `stale since ${staleTime}` : `${chargerCounts.free} with a free stall`;
   return {

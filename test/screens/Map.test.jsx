@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import Supercluster from 'supercluster';
 import { MINUTE_MS } from '../../src/config/constants';
 import { SINGAPORE_REGION } from '../../src/utils/mapRegion';
 import { createFakeServer } from '../fakes/fakeServer';
@@ -47,6 +49,35 @@ describe('markers', () => {
     await pressButton('Details');
 
     expect(screen.getByRole('heading', { name: 'Funan' })).toBeVisible();
+  });
+
+  test('a pin that the card would cover moves above the centre', async () => {
+    await openMap();
+
+    await pressButton(FUNAN_PIN);
+
+    expect(getRegion().lat).toBeLessThan(FUNAN.lat);
+  });
+
+  test('a pin that the card leaves visible does not move the map', async () => {
+    server.chargers.push(buildCharger({ name: 'Woodlands', lat: 1.44, lng: 103.78 }));
+    await openMap();
+
+    await pressButton('Woodlands, 1 free');
+
+    expect(getRegion()).toEqual(SINGAPORE_REGION);
+  });
+
+  test('the back button closes the card and stays on the map', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openMap();
+    await pressButton(FUNAN_PIN);
+    const [, pressBack] = addListener.mock.lastCall;
+
+    await act(async () => pressBack());
+
+    expect(queryButton('Details')).toBeNull();
+    expect(queryButton(FUNAN_PIN)).toBeVisible();
   });
 
   test('chargers at one coordinate are each selectable', async () => {
@@ -111,6 +142,26 @@ describe('search', () => {
     await typeText('Search chargers', 'nowhere');
 
     expect(screen.getByText('No chargers match')).toBeVisible();
+  });
+
+  test('typing in the Chargers tab builds no cluster index', async () => {
+    await openMap();
+    await openTab('Chargers');
+    const loadIndex = jest.spyOn(Supercluster.prototype, 'load');
+
+    await typeText('Search chargers', 'jewel');
+
+    expect(loadIndex).not.toHaveBeenCalled();
+  });
+
+  test('a search in the Chargers tab applies on the return to the map', async () => {
+    await openMap();
+    await openTab('Chargers');
+    await typeText('Search chargers', 'jewel');
+
+    await openTab('Map');
+
+    expect(queryButton(FUNAN_PIN)).toBeNull();
   });
 
   test('offers to show a match that is off screen', async () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createClusterIndex, createClusterIndexCache } from '../../src/services/clusterIndex';
-import { SINGAPORE_REGION } from '../../src/utils/mapRegion';
+import { getRegionZoom, SINGAPORE_REGION } from '../../src/utils/mapRegion';
 import { buildCharger, buildLiveStatus, moveNorth } from '../support/builders';
 
 const sortNumbers = numbers => [...numbers].sort((first, second) => first - second);
@@ -31,6 +31,15 @@ test('chargers outside the queried area are left out', () => {
   const groups = index.findGroups({ ...inside, latDelta: 0.02, lngDelta: 0.02 }, 15);
 
   expect(groups.map(group => group.indexes)).toEqual([[0]]);
+});
+
+test('the whole country on a 320 pt screen separates towns that are 12 km apart', () => {
+  const charger = buildCharger();
+  const index = createClusterIndex([charger, moveNorth(charger, 12_000)]);
+
+  const groups = index.findGroups(SINGAPORE_REGION, getRegionZoom(SINGAPORE_REGION, 320));
+
+  expect(groups).toHaveLength(2);
 });
 
 test('a dense area gives at most 150 groups', () => {

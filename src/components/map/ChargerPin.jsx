@@ -8,7 +8,7 @@ import { ThemedText } from '../common/ThemedText';
 export const PIN_HEIGHT = 48;
 
 export function ChargerPin({ availability, freeCount, chargerCount, hasDC, isStale, isSelected }) {
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const backgroundColor = colors.pin[isStale ? 'unknown' : availability];
   const bodyStyle = { backgroundColor, borderColor: colors.onPin };
   return (
@@ -24,7 +24,7 @@ export function ChargerPin({ availability, freeCount, chargerCount, hasDC, isSta
           {availability === 'unknown' ? '?' : freeCount}
         </ThemedText>
       </View>
-      <View style={[styles.tip, { borderTopColor: backgroundColor }]} />
+      <View style={[styles.tip, { borderTopColor: dark ? colors.onPin : backgroundColor }]} />
       {chargerCount > 1 && (
         <View style={[styles.siteBadge, { backgroundColor: colors.primary }]}>
           <ThemedText variant="labelSmall" color="onPrimary" allowFontScaling={false}>

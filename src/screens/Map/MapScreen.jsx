@@ -19,10 +19,11 @@ import { isInSingapore } from '../../utils/mapRegion';
 import { MapLegend } from './MapLegend';
 import { MapNotices } from './MapNotices';
 import { SelectionCard } from './SelectionCard';
+import { useBackButton } from './useBackButton';
 import { useMapCamera } from './useMapCamera';
 import { useMarkers } from './useMarkers';
 
-// A map settles slightly off the requested zoom, which must not leave the cluster whole.
+// Zooming past the level at which a cluster splits leaves room between its parts.
 const EXPANSION_ZOOM_MARGIN = 0.4;
 
 function FloatingButton(props) {
@@ -43,7 +44,7 @@ export function MapScreen() {
   const { staleTime } = useFreshness(list.takenAt);
   const current = useSelector(selectFilterCurrent);
   const position = useSelector(selectPosition);
-  const { mapRef, region, setRegion, zoom, moveTo } = useMapCamera();
+  const { mapRef, region, zoom, handleRegionChange, moveTo, revealPin } = useMapCamera();
   const [selectedIds, setSelectedIds] = useState([]);
   const [isLegendOpen, setIsLegendOpen] = useState(false);
   const [hasRequestedLocation, setHasRequestedLocation] = useState(false);
@@ -58,14 +59,20 @@ export function MapScreen() {
     setSelectedIds(chargerIds);
   }, []);
 
+  const hasCard = isLegendOpen || selectedChargers.length > 0;
+  const closeCard = useCallback(() => selectChargers([]), [selectChargers]);
+  useBackButton(hasCard, closeCard);
+
   const handleMarkerPress = useCallback(
     marker => {
       selectChargers(marker.chargerIds ?? []);
-      if (marker.expansionZoom !== null) {
+      if (marker.expansionZoom === null) {
+        revealPin(marker);
+      } else {
         moveTo(marker, marker.expansionZoom + EXPANSION_ZOOM_MARGIN);
       }
     },
-    [selectChargers, moveTo],
+    [selectChargers, moveTo, revealPin],
   );
 
   async function centreOnUser() {
@@ -86,9 +93,9 @@ export function MapScreen() {
         initialRegion={region}
         markers={markers}
         userPosition={position}
-        onRegionChange={setRegion}
+        onRegionChange={handleRegionChange}
         onMarkerPress={handleMarkerPress}
-        onPress={() => selectChargers([])}
+        onPress={closeCard}
       />
       <View style={[styles.overlay, { top: insets.top + 8 }]}>
         <ChargerSearchBar isFloating />
@@ -113,7 +120,7 @@ export function MapScreen() {
           />
           <FloatingButton icon="crosshairs-gps" label="Show my location" onPress={centreOnUser} />
         </View>
-        {(isLegendOpen || selectedId) && (
+        {hasCard && (
           <View style={[styles.card, shadows.floating]}>
             {isLegendOpen ? (
               <MapLegend />

@@ -10,6 +10,8 @@ import {
 } from '../../utils/mapRegion';
 
 const NEIGHBOURHOOD_ZOOM = 15.2;
+// How far above the centre a selected pin ends up, as a fraction of the viewport's height.
+const SELECTED_PIN_OFFSET = 0.1;
 
 /** The map's viewport. It starts around a user in Singapore, and otherwise on the whole country. */
 export function useMapCamera() {
@@ -20,7 +22,14 @@ export function useMapCamera() {
     localPosition ? getRegionAround(localPosition, NEIGHBOURHOOD_ZOOM, width) : SINGAPORE_REGION,
   );
   const mapRef = useRef(null);
+  // Callbacks read the region here, because a new callback would render every marker again.
+  const regionRef = useRef(region);
   const hasCentredRef = useRef(Boolean(localPosition));
+
+  const handleRegionChange = useCallback(newRegion => {
+    regionRef.current = newRegion;
+    setRegion(newRegion);
+  }, []);
 
   const moveTo = useCallback(
     (center, zoom = NEIGHBOURHOOD_ZOOM) => {
@@ -30,6 +39,15 @@ export function useMapCamera() {
     [width],
   );
 
+  /** Pans a pin out of the lower half of the viewport, which its card covers. */
+  const revealPin = useCallback(({ lat }) => {
+    const viewport = regionRef.current;
+    if (lat < viewport.lat) {
+      const centerLat = lat - viewport.latDelta * SELECTED_PIN_OFFSET;
+      mapRef.current?.animateToRegion({ ...viewport, lat: centerLat });
+    }
+  }, []);
+
   // The first position can arrive after the map has opened.
   useEffect(() => {
     if (localPosition && !hasCentredRef.current) {
@@ -37,5 +55,6 @@ export function useMapCamera() {
     }
   }, [localPosition, moveTo]);
 
-  return { mapRef, region, setRegion, zoom: getRegionZoom(region, width), moveTo };
+  const zoom = getRegionZoom(region, width);
+  return { mapRef, region, zoom, handleRegionChange, moveTo, revealPin };
 }

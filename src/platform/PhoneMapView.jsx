@@ -1,5 +1,5 @@
-import { memo, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useImperativeHandle, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import NativeMap, { Marker } from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
 import { EmptyState } from '../components/common/EmptyState';
@@ -9,7 +9,6 @@ import { RADIUS } from '../config/theme';
 import { isMapConfigured } from './environment';
 
 const ANIMATION_DURATION_MS = 350;
-const FIRST_DRAW_DURATION_MS = 500;
 
 // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
 const PLACEMENTS = {
@@ -32,27 +31,23 @@ const fromNativeRegion = ({ latitude, longitude, latitudeDelta, longitudeDelta }
 });
 
 function MapMarker({ marker, onPress }) {
-  // Android redraws a tracked marker continuously. A marker that changes gets a new key instead.
-  const [isDrawn, setIsDrawn] = useState(false);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsDrawn(true), FIRST_DRAW_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
   return (
     <Marker
       coordinate={{ latitude: marker.lat, longitude: marker.lng }}
       {...PLACEMENTS[marker.appearance.kind]}
-      accessibilityLabel={marker.label}
-      tracksViewChanges={!isDrawn}
       zIndex={marker.appearance.isSelected ? 1 : 0}
       stopPropagation
       onPress={() => onPress(marker)}
     >
-      <MarkerGraphic {...marker.appearance} />
+      {/* Both platforms size a marker from its first native child, which must not be flattened. */}
+      <View collapsable={false} accessible role="button" aria-label={marker.label}>
+        <MarkerGraphic {...marker.appearance} />
+      </View>
     </Marker>
   );
 }
 
+// Android draws a marker into a bitmap, so a marker that changes gets a new key and a new bitmap.
 const MemoizedMapMarker = memo(
   MapMarker,
   (previous, next) => previous.marker.key === next.marker.key && previous.onPress === next.onPress,
@@ -70,10 +65,20 @@ export function PhoneMapView({
 }) {
   const colorScheme = useTheme().dark ? 'dark' : 'light';
   const nativeMapRef = useRef(null);
-  useImperativeHandle(ref, () => ({
-    animateToRegion: region =>
-      nativeMapRef.current?.animateToRegion(toNativeRegion(region), ANIMATION_DURATION_MS),
-  }));
+  // The native map discards a region that is requested before onMapReady.
+  const pendingRegionRef = useRef(null);
+
+  function animateToRegion(region) {
+    pendingRegionRef.current = region;
+    nativeMapRef.current?.animateToRegion(toNativeRegion(region), ANIMATION_DURATION_MS);
+  }
+
+  function handleRegionChangeComplete(nativeRegion) {
+    pendingRegionRef.current = null;
+    onRegionChange(fromNativeRegion(nativeRegion));
+  }
+
+  useImperativeHandle(ref, () => ({ animateToRegion }));
 
   if (!isMapConfigured) {
     return (
@@ -98,7 +103,8 @@ export function PhoneMapView({
       // Clustering assumes a north-up, flat viewport.
       rotateEnabled={false}
       pitchEnabled={false}
-      onRegionChangeComplete={region => onRegionChange(fromNativeRegion(region))}
+      onMapReady={() => pendingRegionRef.current && animateToRegion(pendingRegionRef.current)}
+      onRegionChangeComplete={handleRegionChangeComplete}
       onPress={event => event.nativeEvent.action !== 'marker-press' && onPress()}
       style={styles.map}
     >

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { MarkerGraphic } from '../../src/components/map/MarkerGraphic';
 import { darkTheme, lightTheme } from '../../src/config/theme';
@@ -22,6 +23,15 @@ jest.mock('../../src/platform/environment', () => ({
 const onMarkerPress = jest.fn();
 const buildMarker = key => ({ key, lat: 1.3, lng: 103.8, appearance: { kind: 'pin' } });
 const getNativeMap = () => screen.UNSAFE_getByType('NativeMap');
+
+function renderMapWithRef() {
+  const ref = createRef();
+  const animateToRegion = jest.fn();
+  render(createMap({ ref, onRegionChange: jest.fn() }), {
+    createNodeMock: () => ({ animateToRegion }),
+  });
+  return { map: ref.current, animateToRegion };
+}
 
 function createMap({ theme = lightTheme, ...props } = {}) {
   return (
@@ -63,6 +73,27 @@ test('a region change is reported in the fields of the app', () => {
   fireEvent(getNativeMap(), 'regionChangeComplete', getNativeMap().props.initialRegion);
 
   expect(onRegionChange).toHaveBeenCalledWith(SINGAPORE_REGION);
+});
+
+test('a region requested before the native map is ready is applied when it is', () => {
+  const { map, animateToRegion } = renderMapWithRef();
+  map.animateToRegion({ ...SINGAPORE_REGION, lat: 1.4 });
+  animateToRegion.mockClear();
+
+  fireEvent(getNativeMap(), 'mapReady');
+
+  expect(animateToRegion.mock.lastCall[0]).toMatchObject({ latitude: 1.4 });
+});
+
+test('a region that the map has reached is not applied again when it reattaches', () => {
+  const { map, animateToRegion } = renderMapWithRef();
+  map.animateToRegion(SINGAPORE_REGION);
+  fireEvent(getNativeMap(), 'regionChangeComplete', getNativeMap().props.initialRegion);
+  animateToRegion.mockClear();
+
+  fireEvent(getNativeMap(), 'mapReady');
+
+  expect(animateToRegion).not.toHaveBeenCalled();
 });
 
 test('a press on a marker is not also a press on the map', () => {

@@ -62,4 +62,7 @@ func TestRecordedSnapshots(t *testing.T) {
 		assert.Equal(t, 1.370451, getDetail(t, db, "560123-shell").Lat)
 		assert.Equal(t, 1.378652, getDetail(t, db, "560123-comfortdelgro-engie").Lat)
 	})
+	// A replay is slow, so the packages that derive data from it share this one.
+	t.Run("network", func(t *testing.T) { checkRecordedNetwork(t, db) })
+	t.Run("forecast", func(t *testing.T) { checkRecordedForecast(t, db) })
 }

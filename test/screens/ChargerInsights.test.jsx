@@ -61,7 +61,7 @@ describe('day curve', () => {
     await openFunan();
 
     expect(screen.getByText('A typical Tuesday')).toBeVisible();
-    expect(getTooltip('Now · 58% in use')).toBeOnTheScreen();
+    expect(getTooltip('Now · usually 58% in use')).toBeOnTheScreen();
   });
 
   test('names the three quietest hours', async () => {
@@ -89,7 +89,16 @@ describe('day curve', () => {
 
     touchChart(/^Typical use/, { locationX: 135, locationY: 10 });
 
-    expect(getTooltip('06:30 · 26% in use')).toBeOnTheScreen();
+    expect(getTooltip('06:30 · usually 26% in use')).toBeOnTheScreen();
+  });
+
+  test('returns to now when the touch turns into a scroll', async () => {
+    await openFunan();
+    touchChart(/^Typical use/, { locationX: 135, locationY: 10 });
+
+    fireEvent(screen.getByRole('img', { name: /^Typical use/ }), 'responderTerminate');
+
+    expect(getTooltip('Now · usually 58% in use')).toBeOnTheScreen();
   });
 });
 
@@ -116,6 +125,21 @@ describe('patterns', () => {
     await openFunan();
 
     expect(screen.getByText(/pattern is still building/)).toBeVisible();
+  });
+
+  test('that lack a weekday are explained as still building, beside the charts', async () => {
+    server.responses[PATTERNS_PATH].quietestHoursByWeekday[0].hours = [];
+
+    await openFunan();
+
+    expect(screen.getByText(/pattern is still building/)).toBeVisible();
+    expect(screen.getByText('A typical Tuesday')).toBeVisible();
+  });
+
+  test('that cover the week are not called still building', async () => {
+    await openFunan();
+
+    expect(screen.queryByText(/pattern is still building/)).toBeNull();
   });
 
   test('follow the current switch', async () => {

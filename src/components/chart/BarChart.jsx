@@ -1,19 +1,38 @@
 import { useTheme } from 'react-native-paper';
-import { Circle, Rect } from 'react-native-svg';
+import { Circle, G, Rect } from 'react-native-svg';
 import { ChartCanvas } from './ChartCanvas';
 
 const MIN_BAR_HEIGHT = 4;
 const BAR_WIDTH_FRACTION = 0.74;
+const MAX_CORNER_RADIUS = 4;
+
+function Bar({ fraction, fill, centerX, width, chartHeight }) {
+  const { colors } = useTheme();
+  if (fraction === null) {
+    return <Circle cx={centerX} cy={chartHeight - 3} r={1.8} fill="none" stroke={colors.outline} />;
+  }
+  const height = MIN_BAR_HEIGHT + fraction * (chartHeight - MIN_BAR_HEIGHT);
+  return (
+    <Rect
+      {...{ width, height, fill }}
+      x={centerX - width / 2}
+      y={chartHeight - height}
+      rx={Math.min(width / 2, height / 2, MAX_CORNER_RADIUS)}
+    />
+  );
+}
 
 /**
  * `bars` are `{ fraction, isHighlighted }`, where `fraction` is the bar's share of the full height.
  * A null fraction has no data and is drawn as a hollow dot, unlike the short bar of zero.
+ * The bar at `referenceIndex` stays marked while another is selected. Either index may be null,
+ * and `onSelect` receives null when a touch is cancelled.
  */
-export function BarChart({ bars, selectedIndex, height, summary, onSelect }) {
+export function BarChart({ bars, referenceIndex, selectedIndex, height, summary, onSelect }) {
   const { colors } = useTheme();
 
   function getFill(bar, index) {
-    if (index === selectedIndex) {
+    if (index === selectedIndex || index === referenceIndex) {
       return colors.primary;
     }
     return bar.isHighlighted ? colors.free : colors.chartBar;
@@ -21,34 +40,26 @@ export function BarChart({ bars, selectedIndex, height, summary, onSelect }) {
 
   function renderBars(width) {
     const step = width / bars.length;
-    const barWidth = step * BAR_WIDTH_FRACTION;
-    return bars.map((bar, index) => {
-      const centerX = (index + 0.5) * step;
-      if (bar.fraction === null) {
-        return (
-          <Circle
-            key={index}
-            cx={centerX}
-            cy={height - 3}
-            r={1.8}
-            fill="none"
-            stroke={colors.outline}
-          />
-        );
-      }
-      const barHeight = MIN_BAR_HEIGHT + bar.fraction * (height - MIN_BAR_HEIGHT);
-      return (
-        <Rect
-          key={index}
-          x={centerX - barWidth / 2}
-          y={height - barHeight}
-          width={barWidth}
-          height={barHeight}
-          rx={Math.min(barWidth / 2, barHeight / 2, 4)}
-          fill={getFill(bar, index)}
-        />
-      );
+    const getGeometry = index => ({
+      centerX: (index + 0.5) * step,
+      width: step * BAR_WIDTH_FRACTION,
+      chartHeight: height,
     });
+    return (
+      <G>
+        {selectedIndex !== null && (
+          <Bar fraction={1} fill={colors.surfaceVariant} {...getGeometry(selectedIndex)} />
+        )}
+        {bars.map((bar, index) => (
+          <Bar
+            key={index}
+            fraction={bar.fraction}
+            fill={getFill(bar, index)}
+            {...getGeometry(index)}
+          />
+        ))}
+      </G>
+    );
   }
 
   return (
@@ -57,6 +68,7 @@ export function BarChart({ bars, selectedIndex, height, summary, onSelect }) {
       columnCount={bars.length}
       summary={summary}
       onSelect={onSelect}
+      onCancel={() => onSelect(null)}
       renderShapes={renderBars}
     />
   );

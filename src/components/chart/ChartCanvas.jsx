@@ -7,7 +7,8 @@ const getCellIndex = (offset, length, cellCount) =>
 
 /**
  * An SVG as wide as its parent, drawn by `renderShapes(width)`. A tap or a drag calls
- * `onSelect(column, row)`. Screen readers get `summary` in place of the drawing.
+ * `onSelect(column, row)`, then `onCancel()` if it turns into a scroll. Screen readers get `summary`
+ * in place of the drawing.
  */
 export function ChartCanvas({
   height,
@@ -15,6 +16,7 @@ export function ChartCanvas({
   rowCount = 1,
   summary,
   onSelect,
+  onCancel,
   renderShapes,
 }) {
   const [width, setWidth] = useState(0);
@@ -35,6 +37,7 @@ export function ChartCanvas({
       onStartShouldSetResponder={() => true}
       onResponderGrant={handleTouch}
       onResponderMove={handleTouch}
+      onResponderTerminate={onCancel}
       style={[styles.canvas, { height }]}
     >
       {width > 0 && (

@@ -81,6 +81,7 @@ export function HeatMap({ rows, outlinedHours, selectedCell, summary, onSelect }
           rowCount={rows.length}
           summary={summary}
           onSelect={(hour, row) => onSelect({ row, hour })}
+          onCancel={() => onSelect(null)}
           renderShapes={renderCells}
         />
         <HourAxis />

@@ -27,6 +27,10 @@ function describeQuietestHours({ hours, isUsuallyFree }, isToday) {
   return isUsuallyFree ? `Usually free. ${quietest}` : quietest;
 }
 
+// "usually" keeps the value at now from reading as the live count.
+const describeUsualOccupancy = ({ occupancyPct }) =>
+  `${occupancyPct === null ? '' : 'usually '}${formatOccupancy(occupancyPct)}`;
+
 function describePeak(buckets) {
   const peakPct = Math.max(...buckets.map(({ occupancyPct }) => occupancyPct ?? -1));
   const peakBucket = buckets.findIndex(({ occupancyPct }) => occupancyPct === peakPct);
@@ -73,7 +77,7 @@ export function DayCurveCard({ patterns, liveCounts }) {
       }
     >
       <ChartTooltip
-        label={`${selectedTime} · ${formatOccupancy(buckets[selectedBucket].occupancyPct)}`}
+        label={`${selectedTime} · ${describeUsualOccupancy(buckets[selectedBucket])}`}
         index={selectedBucket}
         columnCount={buckets.length}
       />
@@ -82,6 +86,7 @@ export function DayCurveCard({ patterns, liveCounts }) {
           fraction: occupancyPct === null ? null : occupancyPct / 100,
           isHighlighted: quietestHours.hours.includes(Math.floor(bucket / 2)),
         }))}
+        referenceIndex={isToday ? nowSlot.bucket : null}
         selectedIndex={selectedBucket}
         height={CHART_HEIGHT}
         summary={`Typical use through ${WEEKDAY_NAMES[weekday]}. ${describePeak(buckets)}.`}

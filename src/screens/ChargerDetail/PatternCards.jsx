@@ -3,9 +3,19 @@ import { Notice } from '../../components/common/Notice';
 import { QueryErrorNotice } from '../../components/common/QueryNotice';
 import { SectionCard } from '../../components/common/SectionCard';
 import { usePatterns } from '../../hooks/usePatterns';
-import { hasEnoughData } from '../../utils/patterns';
+import { hasEnoughData, isPatternBuilding } from '../../utils/patterns';
 import { DayCurveCard } from './DayCurveCard';
 import { HeatMapCard } from './HeatMapCard';
+
+function BuildingNotice() {
+  return (
+    <Notice
+      icon="chart-timeline-variant"
+      tone="neutral"
+      message="This charger's pattern is still building. It fills in over a week of live status."
+    />
+  );
+}
 
 export function PatternCards({ chargerId, current, liveCounts }) {
   const query = usePatterns(chargerId, current);
@@ -23,16 +33,13 @@ export function PatternCards({ chargerId, current, liveCounts }) {
   if (!hasEnoughData([...patterns.weekdays, ...patterns.heatMap].flat())) {
     return (
       <SectionCard title="Busy times">
-        <Notice
-          icon="chart-timeline-variant"
-          tone="neutral"
-          message="This charger's pattern is still building. It fills in over a week of live status."
-        />
+        <BuildingNotice />
       </SectionCard>
     );
   }
   return (
     <>
+      {isPatternBuilding(patterns) && <BuildingNotice />}
       <DayCurveCard patterns={patterns} liveCounts={liveCounts} />
       <HeatMapCard patterns={patterns} />
     </>

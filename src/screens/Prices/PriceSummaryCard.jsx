@@ -35,8 +35,9 @@ export function PriceSummaryCard({ summary: { lowest, median, highest, bins, med
       {lowest < highest && (
         <View>
           <BarChart
-            bars={bins.map(bin => ({ fraction: bin.count / maxCount }))}
-            selectedIndex={touchedIndex ?? medianBinIndex}
+            bars={bins.map(bin => ({ fraction: bin.count > 0 ? bin.count / maxCount : null }))}
+            referenceIndex={medianBinIndex}
+            selectedIndex={touchedIndex}
             height={CHART_HEIGHT}
             summary={`Distribution of rates. Most common: ${describeBin(bins.find(bin => bin.count === maxCount))}.`}
             onSelect={setTouchedIndex}

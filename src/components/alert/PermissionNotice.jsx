@@ -1,4 +1,8 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS } from '../../config/theme';
 import { useRuntime } from '../../hooks/useRuntime';
+import { TextButton } from '../common/ActionButton';
 import { Notice } from '../common/Notice';
 
 const NOTICES_BY_PERMISSION = {
@@ -15,14 +19,25 @@ const NOTICES_BY_PERMISSION = {
 /** The hint after a refused permission. It shows nothing while `permissionName` is null. */
 export function PermissionNotice({ permissionName, style }) {
   const { permissions } = useRuntime().adapters;
+  const { color, backgroundColor } = useTheme().tones.warning;
   if (!permissionName) {
     return null;
   }
+  // The button is below the message, because beside it a narrow card leaves one word a line.
   return (
-    <Notice
-      {...NOTICES_BY_PERMISSION[permissionName]}
-      action={{ label: 'Open settings', onPress: () => permissions.openSettings() }}
-      style={style}
-    />
+    <View style={[styles.container, { backgroundColor }, style]}>
+      <Notice {...NOTICES_BY_PERMISSION[permissionName]} />
+      <TextButton
+        label="Open settings"
+        color={color}
+        onPress={() => permissions.openSettings()}
+        style={styles.button}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { paddingBottom: 10, borderRadius: RADIUS.button },
+  button: { alignSelf: 'flex-end', marginRight: 6 },
+});

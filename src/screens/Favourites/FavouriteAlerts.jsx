@@ -15,6 +15,12 @@ import { ArrivalAlertToggle } from './ArrivalAlertToggle';
 import { ServerAlertToggle } from './ServerAlertToggle';
 import { usePauseMessages } from './usePauseMessages';
 
+const formatSummary = (activeCount, pausedCount) =>
+  joinDetails(
+    activeCount > 0 && `${formatQuantity(activeCount, 'alert')} on`,
+    pausedCount > 0 && `${formatQuantity(pausedCount, 'alert')} paused`,
+  ) || 'No alerts on';
+
 export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpanded }) {
   const { colors } = useTheme();
   const dispatch = useDispatch();
@@ -24,10 +30,6 @@ export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpand
   const alertCount = [alertLastFree, alertPrice, alertArrival].filter(Boolean).length;
   const pauseMessages = usePauseMessages(favourite);
   const pausedCount = Object.values(pauseMessages).filter(Boolean).length;
-  const summary = joinDetails(
-    alertCount > 0 ? `${formatQuantity(alertCount, 'alert')} on` : 'No alerts on',
-    pausedCount > 0 && `${pausedCount} paused`,
-  );
   const toggleProps = { favourite, requestAlertPermission };
   return (
     <>
@@ -39,7 +41,7 @@ export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpand
       >
         <Glyph name="bell-outline" color={colors.onSurfaceVariant} size={22} />
         <ThemedText variant="labelMedium" style={styles.summaryText}>
-          {summary}
+          {formatSummary(alertCount - pausedCount, pausedCount)}
         </ThemedText>
         <Glyph name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.onSurface} />
       </Touchable>

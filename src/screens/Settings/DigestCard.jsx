@@ -34,6 +34,7 @@ function TopicChoices({ topics }) {
             icon={topics.includes(topic) ? 'checkbox-marked' : 'checkbox-blank-outline'}
             isSelected={topics.includes(topic)}
             onPress={() => dispatch(toggleDigestTopic(topic))}
+            style={styles.chip}
           />
         ))}
       </View>
@@ -89,5 +90,6 @@ const styles = StyleSheet.create({
   notice: { marginBottom: 12 },
   topics: { gap: 4, paddingBottom: 12 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  chip: { flexGrow: 1 },
   email: { gap: 8, paddingVertical: 12 },
 });

@@ -5,11 +5,13 @@ import {
   freeOneStall,
   getButton,
   getSwitch,
+  navigateToSettings,
   openSettings,
   requestNotification,
   submitEmail,
   turnOnDigest,
 } from '../support/alerts.mjs';
+import { openChargerList } from '../support/chargers.mjs';
 import { defineScene } from '../support/scene.mjs';
 
 const FULL_HEIGHT = { isFullHeight: true };
@@ -83,4 +85,21 @@ defineScene('settings-delete-dialog', async ({ device }) => {
   await openSettings(device);
   await getButton(device.page, 'Delete my data from the server').click();
   await getButton(device.page, 'Delete').waitFor();
+});
+
+defineScene('settings-email-discard-dialog', async ({ device }) => {
+  await turnOnDigest(device);
+  await submitEmail(device.page, 'driver@');
+  await getButton(device.page, 'Back').click();
+  await getButton(device.page, 'Discard').waitFor();
+});
+
+// The preview's cloud store behaves as iCloud does.
+defineScene('settings-sync-android', async ({ device }) => {
+  await openChargerList(device);
+  await device.page.evaluate(() => {
+    window.simulator.adapters.favouriteStore.syncMode = 'backup';
+  });
+  await navigateToSettings(device.page);
+  await device.page.getByText('Included in Android backup').waitFor();
 });

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
@@ -19,6 +20,9 @@ const (
 	deliveryLease = 30 * time.Second
 	// retryDelay stops concurrent workers from repeating a failed send at once.
 	retryDelay = time.Second
+	// uncachedPlan, before a statement's parameters, makes PostgreSQL plan it at each execution. The outbox is
+	// usually empty, and a plan cached then takes seconds per batch once a snapshot has filled it.
+	uncachedPlan = pgx.QueryExecModeCacheDescribe
 )
 
 // delivery is a claimed notification.
@@ -49,18 +53,17 @@ func DeliverNotifications(ctx context.Context, db *gorm.DB, sender push.Sender, 
 func claimDeliveries(db *gorm.DB, now time.Time) ([]delivery, error) {
 	var batch []delivery
 	err := db.Raw(`
-		WITH due AS MATERIALIZED (
+		UPDATE notifications SET next_attempt_at = $3
+		FROM devices
+		WHERE devices.install_id = notifications.install_id AND id = ANY(ARRAY(
 			SELECT id FROM notifications
 			WHERE next_attempt_at <= $1 AND expires_at > $1
 			ORDER BY expires_at
 			LIMIT $2
 			FOR UPDATE SKIP LOCKED
-		)
-		UPDATE notifications SET next_attempt_at = $3
-		FROM due, devices
-		WHERE notifications.id = due.id AND devices.install_id = notifications.install_id
+		))
 		RETURNING notifications.*, devices.push_token`,
-		now, deliveryBatchSize, now.Add(deliveryLease)).Scan(&batch).Error
+		uncachedPlan, now, deliveryBatchSize, now.Add(deliveryLease)).Scan(&batch).Error
 	if err != nil {
 		return nil, fmt.Errorf("claim notifications: %w", err)
 	}
@@ -89,7 +92,8 @@ func sendBatch(ctx context.Context, db *gorm.DB, sender push.Sender, clock clock
 }
 
 func setNextAttempt(db *gorm.DB, ids []uuid.UUID, nextAttemptAt *time.Time) error {
-	if err := db.Exec("UPDATE notifications SET next_attempt_at = $1 WHERE id = ANY($2)", nextAttemptAt, ids).Error; err != nil {
+	err := db.Exec("UPDATE notifications SET next_attempt_at = $1 WHERE id = ANY($2)", uncachedPlan, nextAttemptAt, ids).Error
+	if err != nil {
 		return fmt.Errorf("record delivery attempt: %w", err)
 	}
 	return nil

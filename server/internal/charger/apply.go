@@ -27,7 +27,7 @@ func ApplySnapshot(ctx context.Context, tx *gorm.DB, snapshot lta.Snapshot) (Sna
 		return SnapshotTransition{}, fmt.Errorf("%w: %s is not after %s",
 			ErrNotNewer, lta.FormatTime(snapshot.TakenAt), lta.FormatTime(previousTakenAt))
 	}
-	// The text is formatted while the database is read, since the two take about as long.
+	// The points are grouped and formatted while the database is read.
 	observations := make(chan []observation, 1)
 	go func() { observations <- buildObservations(snapshot.Points) }()
 	stored, err := loadState(ctx, tx, previousTakenAt)

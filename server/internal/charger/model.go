@@ -32,45 +32,46 @@ type PendingLocation struct {
 }
 
 // Charger is one operator at one postal code, and a row of the chargers table.
+// Its JSON names, like those of Connector, are the column names; see upsertRows.
 type Charger struct {
-	ID           string
-	Number       int32
-	PostalCode   string
-	OperatorSlug string
-	Name         string
-	Aliases      []string `gorm:"serializer:json"`
-	Operator     string
+	ID           string   `json:"id"`
+	Number       int32    `json:"number"`
+	PostalCode   string   `json:"postal_code"`
+	OperatorSlug string   `json:"operator_slug"`
+	Name         string   `json:"name"`
+	Aliases      []string `json:"aliases" gorm:"serializer:json"`
+	Operator     string   `json:"operator"`
 	Location
-	District string
-	Region   string
+	District string `json:"district"`
+	Region   string `json:"region"`
 	// IsLocationConfirmed means that the feed published Location under the charger's own name.
-	IsLocationConfirmed bool
-	PendingLocation     *PendingLocation `gorm:"serializer:json"`
-	ConnectorCount      int
-	StallCount          int
-	FirstSeenAt         time.Time
+	IsLocationConfirmed bool             `json:"is_location_confirmed"`
+	PendingLocation     *PendingLocation `json:"pending_location" gorm:"serializer:json"`
+	ConnectorCount      int              `json:"connector_count"`
+	StallCount          int              `json:"stall_count"`
+	FirstSeenAt         time.Time        `json:"first_seen_at"`
 	// IsBaseline marks the chargers of a database's first snapshot, which are not "new".
-	IsBaseline bool
+	IsBaseline bool `json:"is_baseline"`
 	// AbsentSince is the first of the consecutive snapshots without this charger, or nil if the newest lists it.
-	AbsentSince *time.Time
-	RemovedAt   *time.Time
+	AbsentSince *time.Time `json:"absent_since"`
+	RemovedAt   *time.Time `json:"removed_at"`
 }
 
 // Connector is one outlet, and a row of the connectors table.
 type Connector struct {
-	ID        string
-	ChargerID string
-	PlugType  PlugType
-	Current   Current
-	PowerKW   float64 `gorm:"column:power_kw"`
+	ID        string   `json:"id"`
+	ChargerID string   `json:"charger_id"`
+	PlugType  PlugType `json:"plug_type"`
+	Current   Current  `json:"current"`
+	PowerKW   float64  `json:"power_kw" gorm:"column:power_kw"`
 	// Price is the rate in SGD per kWh. LastKnownPrice keeps the latest rate while the feed publishes none.
-	Price          decimal.NullDecimal
-	LastKnownPrice decimal.NullDecimal
+	Price          decimal.NullDecimal `json:"price"`
+	LastKnownPrice decimal.NullDecimal `json:"last_known_price"`
 	// Position is display text, such as "B3 · Lot 41".
-	Position string
-	Status   ConnectorStatus
+	Position string          `json:"position"`
+	Status   ConnectorStatus `json:"status"`
 	// StatusSince is nil if the start of Status was not observed, or snapshots have had a gap since.
-	StatusSince *time.Time
+	StatusSince *time.Time `json:"status_since"`
 	// IsListed is false once the feed lists the charger without this connector.
-	IsListed bool
+	IsListed bool `json:"is_listed"`
 }

@@ -69,7 +69,7 @@ func formatAddress(address, postalCode string) string {
 	if street == "" {
 		return "Singapore " + postalCode
 	}
-	return formatTitle(street) + ", Singapore " + postalCode
+	return getTitle(street) + ", Singapore " + postalCode
 }
 
 // getStreet returns a formatted address without its postal code, unless it has nothing else.

@@ -18,6 +18,14 @@ var (
 	}
 )
 
+var (
+	getOperator     = memoize(formatOperator)
+	getOperatorSlug = memoize(buildOperatorSlug)
+	getName         = memoize(formatName)
+	getPosition     = memoize(parsePosition)
+	getTitle        = memoize(formatTitle)
+)
+
 // feedKey identifies a charger within one snapshot.
 type feedKey struct {
 	postalCode   string
@@ -45,16 +53,15 @@ type observation struct {
 
 // buildObservations groups points by charger. The result is ordered by key, whatever the order of points.
 func buildObservations(points []lta.PointRecord) []observation {
-	getOperator, getSlug := memoize(formatOperator), memoize(buildOperatorSlug)
-	getName, getPosition := memoize(formatName), memoize(parsePosition)
-	groups := map[feedKey][]lta.PointRecord{}
-	for _, point := range points {
-		key := feedKey{point.PostalCode, getSlug(getOperator(point.Operator))}
+	groups := map[feedKey][]*lta.PointRecord{}
+	for index := range points {
+		point := &points[index]
+		key := feedKey{point.PostalCode, getOperatorSlug(getOperator(point.Operator))}
 		groups[key] = append(groups[key], point)
 	}
 	observations := make([]observation, 0, len(groups))
 	for key, group := range groups {
-		slices.SortFunc(group, func(a, b lta.PointRecord) int { return strings.Compare(a.Connectors[0].ID, b.Connectors[0].ID) })
+		slices.SortFunc(group, func(a, b *lta.PointRecord) int { return strings.Compare(a.Connectors[0].ID, b.Connectors[0].ID) })
 		first := group[0]
 		observed := observation{
 			key:          key,
@@ -106,17 +113,4 @@ func findMostFrequent(counts map[string]int) string {
 		}
 	}
 	return mostFrequent
-}
-
-// memoize caches compute for one snapshot, in which most text repeats.
-func memoize[Result any](compute func(string) Result) func(string) Result {
-	results := map[string]Result{}
-	return func(text string) Result {
-		result, isCached := results[text]
-		if !isCached {
-			result = compute(text)
-			results[text] = result
-		}
-		return result
-	}
 }

@@ -2,6 +2,7 @@ package charger
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 	"reflect"
 	"slices"
@@ -10,11 +11,14 @@ import (
 
 	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 )
 
-// upsertBatchSize keeps a statement below PostgreSQL's limit of 65,535 parameters.
-const upsertBatchSize = 500
+// The columns of each table, in the table's order.
+const (
+	chargerColumns = `id, number, postal_code, operator_slug, name, aliases, operator, address, lat, lng, district, region,
+		is_location_confirmed, pending_location, connector_count, stall_count, first_seen_at, is_baseline, absent_since, removed_at`
+	connectorColumns = `id, charger_id, plug_type, current, power_kw, price, last_known_price, position, status, status_since, is_listed`
+)
 
 func loadState(ctx context.Context, tx *gorm.DB, takenAt time.Time) (state, error) {
 	chargers, err := gorm.G[Charger](tx).Find(ctx)
@@ -31,8 +35,7 @@ func loadState(ctx context.Context, tx *gorm.DB, takenAt time.Time) (state, erro
 
 // loadConnectors returns every connector by id. It scans the rows itself, in half the time of GORM's reflection.
 func loadConnectors(ctx context.Context, tx *gorm.DB) (map[string]Connector, error) {
-	rows, err := tx.WithContext(ctx).Model(&Connector{}).Select(`id, charger_id, plug_type, current, power_kw,
-		price, last_known_price, position, status, status_since, is_listed`).Rows()
+	rows, err := tx.WithContext(ctx).Model(&Connector{}).Select(connectorColumns).Rows()
 	if err != nil {
 		return nil, fmt.Errorf("load connectors: %w", err)
 	}
@@ -67,7 +70,7 @@ func saveChanges(ctx context.Context, tx *gorm.DB, stored, next state) error {
 			chargers = append(chargers, charger)
 		}
 	}
-	if err := upsertRows(tx, chargers); err != nil {
+	if err := upsertRows(tx, "chargers", chargerColumns, chargers); err != nil {
 		return fmt.Errorf("save chargers: %w", err)
 	}
 	var connectors []Connector
@@ -77,14 +80,25 @@ func saveChanges(ctx context.Context, tx *gorm.DB, stored, next state) error {
 		}
 	}
 	slices.SortFunc(connectors, func(a, b Connector) int { return strings.Compare(a.ChargerID, b.ChargerID) })
-	if err := upsertRows(tx, connectors); err != nil {
+	if err := upsertRows(tx, "connectors", connectorColumns, connectors); err != nil {
 		return fmt.Errorf("save connectors: %w", err)
 	}
 	return nil
 }
 
-func upsertRows[Row any](tx *gorm.DB, rows []Row) error {
-	return tx.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(rows, upsertBatchSize).Error
+// upsertRows sends rows as one JSON parameter. GORM's batch insert has a different text for each row count,
+// and every connection would keep hundreds of those large statements prepared.
+func upsertRows[Row any](tx *gorm.DB, table, columns string, rows []Row) error {
+	if len(rows) == 0 {
+		return nil
+	}
+	content, err := json.Marshal(rows)
+	if err != nil {
+		return err
+	}
+	return tx.Exec(fmt.Sprintf(`
+		INSERT INTO %[1]s SELECT * FROM json_populate_recordset(NULL::%[1]s, $1)
+		ON CONFLICT (id) DO UPDATE SET (%[2]s) = ROW(excluded.*)`, table, columns), content).Error
 }
 
 func isConnectorEqual(a, b Connector) bool {

@@ -18,8 +18,8 @@ import (
 	"kosong/internal/sgtime"
 )
 
-// MaxFileSize limits a file in bytes, before and after decompression. It is about ten times a real file.
-const MaxFileSize = 32 << 20
+// MaxFileSize limits a file in bytes, before and after decompression. It is about 19 times a real file.
+const MaxFileSize = 64 << 20
 
 var (
 	// ErrInvalidFile is wrapped by every error of Decode.

@@ -62,6 +62,33 @@ test("an operator's change expands to its chargers", async () => {
   expect(screen.getAllByRole('button', { name: /^Site/ })).toHaveLength(4);
 });
 
+describe('a group of 80 chargers', () => {
+  const members = Array.from({ length: 80 }, (_, index) => buildCharger({ name: `Site ${index}` }));
+
+  beforeEach(async () => {
+    await openNetwork({ priceChanges: [buildPriceChange(members)] });
+    await pressButton(/^SP Mobility, 80 chargers/);
+  });
+
+  test('expands to its first 5', () => {
+    expect(screen.getAllByText(/^Site \d+$/)).toHaveLength(5);
+  });
+
+  test('shows 50 more on request', async () => {
+    await pressButton('Show 50 more');
+
+    expect(screen.getAllByText(/^Site \d+$/)).toHaveLength(55);
+  });
+});
+
+test('a group that the server truncated counts the chargers left out', async () => {
+  await openNetwork({ priceChanges: [{ ...buildPriceChange(CHARGERS), chargerCount: 10 }] });
+
+  await pressButton(/^SP Mobility, 10 chargers/);
+
+  expect(screen.getByText('and 6 more')).toBeVisible();
+});
+
 test('"See all" lists the rows that the tab leaves out', async () => {
   await openNetwork({ biggestSites: CHARGERS });
 

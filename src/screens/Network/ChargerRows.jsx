@@ -45,20 +45,19 @@ export function OccupancyRow({ item }) {
   return (
     <ChargerLinkRow charger={item}>
       <View style={styles.occupancy}>
+        <ThemedText variant="labelLarge">
+          {item.occupancyPct < 1 ? '<1' : Math.round(item.occupancyPct)}%
+        </ThemedText>
         <View style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
           <View style={[styles.bar, barStyle]} />
         </View>
-        <ThemedText variant="labelLarge" style={styles.percentage}>
-          {item.occupancyPct < 1 ? '<1' : Math.round(item.occupancyPct)}%
-        </ThemedText>
       </View>
     </ChargerLinkRow>
   );
 }
 
 const styles = StyleSheet.create({
-  occupancy: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  track: { width: 60, borderRadius: 4 },
-  bar: { height: 8, minWidth: 4, borderRadius: 4 },
-  percentage: { minWidth: 40, textAlign: 'right' },
+  occupancy: { alignItems: 'flex-end', gap: 4 },
+  track: { width: 52, borderRadius: 4 },
+  bar: { height: 6, minWidth: 4, borderRadius: 4 },
 });

@@ -9,10 +9,10 @@ import {
 import { DetailRow } from '../../components/common/DetailRow';
 import { Glyph } from '../../components/common/Glyph';
 import { Tag } from '../../components/common/Tag';
-import { Caption } from '../../components/common/ThemedText';
-import { formatCount, formatPriceRange, formatQuantity, joinDetails } from '../../utils/format';
+import { formatPriceRange, formatQuantity, joinDetails } from '../../utils/format';
 import { formatDaysAgo } from '../../utils/time';
 import { ChargerLinkRow } from './ChargerRows';
+import { GroupMembers } from './GroupMembers';
 
 /** One charger's row, or one expandable row for an operator's chargers. */
 function ChargerGroupRow({ group, subtitle, description, children }) {
@@ -28,7 +28,7 @@ function ChargerGroupRow({ group, subtitle, description, children }) {
   if (chargerCount === 1) {
     return (
       <ChargerLinkRow charger={chargers[0]} current={current} {...getRowProps(chargers[0].name)}>
-        {children}
+        <View style={styles.accessory}>{children}</View>
       </ChargerLinkRow>
     );
   }
@@ -39,7 +39,7 @@ function ChargerGroupRow({ group, subtitle, description, children }) {
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <View style={styles.groupAccessory}>
+        <View style={styles.accessory}>
           {children}
           <Glyph
             name={isExpanded ? 'chevron-up' : 'chevron-down'}
@@ -47,23 +47,7 @@ function ChargerGroupRow({ group, subtitle, description, children }) {
           />
         </View>
       </DetailRow>
-      {isExpanded && (
-        <View style={styles.members}>
-          {chargers.map(charger => (
-            <ChargerLinkRow
-              key={charger.id}
-              charger={charger}
-              current={current}
-              subtitle={charger.district}
-            />
-          ))}
-          {chargerCount > chargers.length && (
-            <Caption style={styles.remainder}>
-              and {formatCount(chargerCount - chargers.length)} more
-            </Caption>
-          )}
-        </View>
-      )}
+      {isExpanded && <GroupMembers group={group} />}
     </>
   );
 }
@@ -82,14 +66,17 @@ export function PriceChangeRow({ item, now }) {
 
 export function PriceRangeRow({ item }) {
   return (
-    <ChargerGroupRow group={item} subtitle={item.current} description={describePriceRange(item)}>
+    <ChargerGroupRow
+      group={item}
+      subtitle={`${item.current} rate`}
+      description={describePriceRange(item)}
+    >
       <Tag label={formatPriceRange(item)} tone="warning" />
     </ChargerGroupRow>
   );
 }
 
 const styles = StyleSheet.create({
-  groupAccessory: { flexDirection: 'row', alignItems: 'center', gap: 2, marginRight: -4 },
-  members: { paddingLeft: 16 },
-  remainder: { paddingBottom: 10 },
+  // The automatic margin keeps it at the right when it wraps below the title.
+  accessory: { flexDirection: 'row', alignItems: 'center', gap: 2, marginLeft: 'auto' },
 });

@@ -1,5 +1,5 @@
 import { useTheme } from 'react-native-paper';
-import { Circle, G, Rect } from 'react-native-svg';
+import { Circle, G, Line, Rect } from 'react-native-svg';
 import { ChartCanvas } from './ChartCanvas';
 
 const MIN_BAR_HEIGHT = 4;
@@ -40,22 +40,27 @@ export function BarChart({ bars, referenceIndex, selectedIndex, height, summary,
 
   function renderBars(width) {
     const step = width / bars.length;
-    const getGeometry = index => ({
-      centerX: (index + 0.5) * step,
-      width: step * BAR_WIDTH_FRACTION,
-      chartHeight: height,
-    });
+    const getCenterX = index => (index + 0.5) * step;
     return (
       <G>
         {selectedIndex !== null && (
-          <Bar fraction={1} fill={colors.surfaceVariant} {...getGeometry(selectedIndex)} />
+          <Line
+            x1={getCenterX(selectedIndex)}
+            x2={getCenterX(selectedIndex)}
+            y1={0}
+            y2={height - MIN_BAR_HEIGHT}
+            stroke={colors.primary}
+            strokeDasharray="2 3"
+          />
         )}
         {bars.map((bar, index) => (
           <Bar
             key={index}
             fraction={bar.fraction}
             fill={getFill(bar, index)}
-            {...getGeometry(index)}
+            centerX={getCenterX(index)}
+            width={step * BAR_WIDTH_FRACTION}
+            chartHeight={height}
           />
         ))}
       </G>

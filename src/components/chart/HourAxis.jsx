@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { formatHour } from '../../utils/patterns';
 import { Caption } from '../common/ThemedText';
 
@@ -7,10 +8,11 @@ export function AxisLabel({ style, ...textProps }) {
 }
 
 export function HourAxis() {
+  const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.axis}>
       {[0, 6, 12, 18].map(hour => (
-        <AxisLabel key={hour} style={styles.quarter}>
+        <AxisLabel key={hour} style={[styles.quarter, { borderColor: colors.outline }]}>
           {formatHour(hour)}
         </AxisLabel>
       ))}
@@ -21,5 +23,6 @@ export function HourAxis() {
 const styles = StyleSheet.create({
   axis: { flexDirection: 'row', marginTop: 6 },
   label: { fontSize: 11, lineHeight: 15 },
-  quarter: { flex: 1 },
+  // The border is the tick: a label spans several hours, and names the one at its left edge.
+  quarter: { flex: 1, paddingLeft: 3, borderLeftWidth: 1 },
 });

@@ -23,7 +23,7 @@ const CURRENT_OPTIONS = [
   { value: 'DC', label: 'DC fast' },
 ];
 const WHOLE_COUNTRY = { district: null, isNearMe: false };
-const NEARBY_TEXT = `within ${NEARBY_RADIUS_METERS / 1000} km`;
+const RADIUS_TEXT = `${NEARBY_RADIUS_METERS / 1000} km`;
 
 export function PricesScreen() {
   const dispatch = useDispatch();
@@ -71,7 +71,7 @@ export function PricesScreen() {
           />
           <ChoiceChip
             icon="near-me"
-            label={isNearbyOnly ? `Near me, ${NEARBY_TEXT}` : 'Near me'}
+            label={isNearbyOnly ? `Within ${RADIUS_TEXT}` : 'Near me'}
             isSelected={isNearbyOnly}
             onPress={toggleNearMe}
           />
@@ -80,7 +80,7 @@ export function PricesScreen() {
         {query.data && entries.length === 0 && (
           <EmptyState
             icon="tag-off-outline"
-            title={`No ${current} rates ${isNearbyOnly ? NEARBY_TEXT : `in ${district ?? 'Singapore'}`}`}
+            title={`No ${current} rates ${isNearbyOnly ? `within ${RADIUS_TEXT}` : `in ${district ?? 'Singapore'}`}`}
             action={{ label: 'Show all districts', onPress: () => setArea(WHOLE_COUNTRY) }}
           />
         )}

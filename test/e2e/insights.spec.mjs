@@ -12,6 +12,14 @@ const THREE_HOURS = String.raw`\d\d:00, \d\d:00 and \d\d:00`;
 const hasSteadyRate = ({ operator, hasDC, minAcPrice }) =>
   operator === 'SP Mobility' && !hasDC && minAcPrice !== null;
 
+/** The chargers with a DC rate, of the district that has the most of them. */
+function listDcChargersOfLargestDistrict(chargers) {
+  const dcChargers = chargers.filter(charger => charger.minDcPrice !== null);
+  return dcChargers
+    .map(({ district }) => dcChargers.filter(charger => charger.district === district))
+    .sort((first, second) => second.length - first.length)[0];
+}
+
 test('acceptance 5: a charger with 8 weeks of samples shows both charts with three quiet hours', async ({
   device,
   server,
@@ -32,16 +40,14 @@ test('acceptance 7: the cheapest DC list of a district is ascending and inside i
   server,
 }) => {
   const { page } = device;
-  const district = 'Downtown Core';
-  const dcChargers = (await server.listChargers()).filter(
-    charger => charger.district === district && charger.minDcPrice !== null,
-  );
+  const dcChargers = listDcChargersOfLargestDistrict(await server.listChargers());
+  const { district } = dcChargers[0];
   await openChargerList(device);
   await openTab(page, 'Prices');
 
   await page.getByRole('radio', { name: 'DC fast' }).click();
   await page.getByRole('button', { name: 'District: All' }).click();
-  await page.getByRole('radio', { name: district }).click();
+  await page.getByRole('radio', { name: district, exact: true }).click();
 
   await expect(page.getByRole('radio', { name: `Cheapest ${dcChargers.length}` })).toBeChecked();
   const labels = await listRowLabels(page);
@@ -82,7 +88,7 @@ test.describe('on a phone set to Los Angeles', () => {
 
     await expect(device.page.getByText('A typical Tuesday')).toBeVisible();
     await expect(
-      device.page.getByText(`Now · ${Math.round(weekdays[2][14].occupancyPct)}% in use`),
+      device.page.getByText(`Now · usually ${Math.round(weekdays[2][14].occupancyPct)}% in use`),
     ).toBeVisible();
   });
 });

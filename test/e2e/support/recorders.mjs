@@ -1,6 +1,8 @@
 const API_URL = /^\w+:\/\/[^/]+\/api\/[^/]+/;
 // React Native for Web logs these when the app uses a feature that only a phone has.
 const PHONE_FEATURE_LOG = /^(Animated: `useNativeDriver`|BackHandler) is not supported/;
+// The bottom sheet's findNodeHandle.web.ts logs this. Phones use another implementation.
+const SHEET_WEB_LOG = 'could not find scrollable ref!';
 
 // Chromium itself logs each failed request or socket. Tests cause those, and assert the app's reaction.
 function isApiFailureLog(message) {
@@ -16,7 +18,10 @@ export function recordConsoleProblems(context) {
   const problems = [];
   context.on('weberror', webError => problems.push(webError.error().stack));
   context.on('console', message => {
-    const isExpected = isApiFailureLog(message) || PHONE_FEATURE_LOG.test(message.text());
+    const isExpected =
+      isApiFailureLog(message) ||
+      PHONE_FEATURE_LOG.test(message.text()) ||
+      message.text() === SHEET_WEB_LOG;
     if (['warning', 'error'].includes(message.type()) && !isExpected) {
       problems.push(`${message.type()}: ${message.text()}`);
     }

@@ -28,6 +28,8 @@ const (
 	writeTimeout = 60 * time.Second
 	// Longer than the 60 s of common load balancers, which would otherwise reuse a closing connection.
 	idleTimeout = 75 * time.Second
+	// The most frequent response, /live-status, then takes one system call instead of two.
+	writeBufferSize = 32 << 10
 )
 
 // Dependencies holds what the handlers need.
@@ -70,6 +72,7 @@ func NewServer(dependencies Dependencies) (*Server, error) {
 		ReadTimeout:                  readTimeout,
 		WriteTimeout:                 writeTimeout,
 		IdleTimeout:                  idleTimeout,
+		WriteBufferSize:              writeBufferSize,
 		ErrorHandler:                 s.sendError,
 	})
 	s.useMiddleware()

@@ -34,19 +34,27 @@ func listSnapshotTimes(after, now time.Time) []time.Time {
 	return slices.CompactFunc(times, time.Time.Equal)
 }
 
-// listSampleTimes returns the midpoint of each bucket before now that has none of storedTimes. They are grouped by
-// weekday, because recording a group then writes the sums of each bucket once.
-func listSampleTimes(storedTimes []time.Time, now time.Time) [][]time.Time {
+// listSampleTimes returns the midpoint of each bucket before now that has none of storedTimes.
+func listSampleTimes(storedTimes []time.Time, now time.Time) []time.Time {
 	sampledBuckets := map[int64]bool{}
 	for _, storedTime := range storedTimes {
 		sampledBuckets[storedTime.Truncate(bucketLength).Unix()] = true
 	}
-	groups := make([][]time.Time, pattern.WeekdayCount)
+	var times []time.Time
 	for bucket := now.Add(-pattern.Window).Truncate(bucketLength).Add(bucketLength); bucket.Add(bucketLength).Before(now); bucket = bucket.Add(bucketLength) {
 		if !sampledBuckets[bucket.Unix()] {
-			weekday := bucket.In(sgtime.Location).Weekday()
-			groups[weekday] = append(groups[weekday], bucket.Add(bucketLength/2))
+			times = append(times, bucket.Add(bucketLength/2))
 		}
+	}
+	return times
+}
+
+// groupByWeekday returns batches in which recording writes the sums of each bucket once.
+func groupByWeekday(times []time.Time) [][]time.Time {
+	groups := make([][]time.Time, pattern.WeekdayCount)
+	for _, at := range times {
+		weekday := at.In(sgtime.Location).Weekday()
+		groups[weekday] = append(groups[weekday], at)
 	}
 	return slices.DeleteFunc(groups, func(group []time.Time) bool { return len(group) == 0 })
 }

@@ -37,7 +37,7 @@ func SeedSimulatedHistory(ctx context.Context, db *gorm.DB, chargerCount int, no
 	if err := backfillOccupiedSince(ctx, db, network); err != nil {
 		return nil, fmt.Errorf("seed connector status times: %w", err)
 	}
-	if err := recordSamples(ctx, db, network, now, output); err != nil {
+	if err := fillEmptyBuckets(ctx, db, network, now, output); err != nil {
 		return nil, fmt.Errorf("seed samples: %w", err)
 	}
 	return network, nil
@@ -92,16 +92,22 @@ func backfillOccupiedSince(ctx context.Context, db *gorm.DB, network *simulation
 		WHERE connectors.id = session.id AND status = 'occupied' AND status_since IS NULL`, connectorIDs, startTimes).Error
 }
 
-func recordSamples(ctx context.Context, db *gorm.DB, network *simulation.Network, now time.Time, output io.Writer) error {
+func fillEmptyBuckets(ctx context.Context, db *gorm.DB, network *simulation.Network, now time.Time, output io.Writer) error {
 	storedTimes, err := sample.ListTimes(ctx, db)
 	if err != nil {
 		return err
 	}
+	return RecordSimulatedSamples(ctx, db, network, listSampleTimes(storedTimes, now), output)
+}
+
+// RecordSimulatedSamples stores the network's counts at each of times, none of which may have a sample set yet.
+// Only the chargers that a snapshot has stored get samples.
+func RecordSimulatedSamples(ctx context.Context, db *gorm.DB, network *simulation.Network, times []time.Time, output io.Writer) error {
 	chargers, err := loadChargersByConnector(ctx, db)
 	if err != nil {
 		return err
 	}
-	return runSteps(output, "Seeding occupancy patterns ", listSampleTimes(storedTimes, now), func(times []time.Time) error {
+	return runSteps(output, "Seeding occupancy patterns ", groupByWeekday(times), func(times []time.Time) error {
 		sets := make([]sample.Set, len(times))
 		var group sync.WaitGroup
 		for index, takenAt := range times {

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Dimensions } from 'react-native';
 import Supercluster from 'supercluster';
 import { MINUTE_MS } from '../../src/config/constants';
-import { SINGAPORE_REGION } from '../../src/utils/mapRegion';
+import { getRegionAround, SINGAPORE_REGION } from '../../src/utils/mapRegion';
 import { createFakeServer } from '../fakes/fakeServer';
 import { FakeWebSocket } from '../fakes/fakeWebSocket';
 import { buildCharger, buildLiveStatus, buildMixedCharger, moveNorth } from '../support/builders';
@@ -96,6 +96,17 @@ describe('markers', () => {
     await pressButton('Cluster of 2 chargers, 2 with a free stall');
 
     expect(queryButton(FUNAN_PIN)).toBeVisible();
+  });
+
+  test('a cluster zooms in by at least one level', async () => {
+    server.chargers.push(buildCharger({ name: 'Neighbour', ...moveNorth(FUNAN, 3000) }));
+    await openMap();
+    const region = getRegionAround(FUNAN, 11.7, Dimensions.get('window').width);
+    fireEvent(screen.getByTestId('map'), 'regionChange', region);
+
+    await pressButton(/^Cluster of 2 chargers/);
+
+    expect(region.lngDelta / getRegion().lngDelta).toBeCloseTo(2);
   });
 
   test('show DC counts with DC only', async () => {

@@ -37,9 +37,9 @@ export function MapLegend() {
 }
 
 const styles = StyleSheet.create({
-  entries: { maxHeight: 280 },
+  entries: { maxHeight: 310 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   graphic: { width: 60, alignItems: 'center', paddingVertical: 2 },
-  pin: { marginTop: -8, paddingVertical: 0 },
+  pin: { marginTop: -6, paddingTop: 0, paddingBottom: 3 },
   text: { flex: 1 },
 });

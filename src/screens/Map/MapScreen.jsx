@@ -23,9 +23,6 @@ import { useBackButton } from './useBackButton';
 import { useMapCamera } from './useMapCamera';
 import { useMarkers } from './useMarkers';
 
-// Zooming past the level at which a cluster splits leaves room between its parts.
-const EXPANSION_ZOOM_MARGIN = 0.4;
-
 function FloatingButton(props) {
   const { colors, shadows } = useTheme();
   const style = [styles.floatingButton, shadows.floating, { backgroundColor: colors.surface }];
@@ -44,7 +41,8 @@ export function MapScreen() {
   const { staleTime } = useFreshness(list.takenAt);
   const current = useSelector(selectFilterCurrent);
   const position = useSelector(selectPosition);
-  const { mapRef, region, zoom, handleRegionChange, moveTo, revealPin } = useMapCamera();
+  const { mapRef, region, zoom, handleRegionChange, moveTo, expandCluster, revealPin } =
+    useMapCamera();
   const [selectedIds, setSelectedIds] = useState([]);
   const [isLegendOpen, setIsLegendOpen] = useState(false);
   const [hasRequestedLocation, setHasRequestedLocation] = useState(false);
@@ -69,10 +67,10 @@ export function MapScreen() {
       if (marker.expansionZoom === null) {
         revealPin(marker);
       } else {
-        moveTo(marker, marker.expansionZoom + EXPANSION_ZOOM_MARGIN);
+        expandCluster(marker);
       }
     },
-    [selectChargers, moveTo, revealPin],
+    [selectChargers, expandCluster, revealPin],
   );
 
   async function centreOnUser() {

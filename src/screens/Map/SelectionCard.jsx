@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { ChargerRow } from '../../components/charger/ChargerRow';
@@ -9,8 +9,12 @@ import { useOpenCharger } from '../../hooks/useOpenCharger';
 import { useOpenInMaps } from '../../hooks/useOpenInMaps';
 import { selectPosition } from '../../store/deviceSlice';
 
+// A taller list would cover the selected pin.
+const MAX_ROWS_HEIGHT_FRACTION = 0.31;
+
 /** The card of the selected pin: one charger with its actions, or each charger of a shared site. */
 export function SelectionCard({ chargers, current, staleTime }) {
+  const { height } = useWindowDimensions();
   const origin = useSelector(selectPosition);
   const openCharger = useOpenCharger();
   const openInMaps = useOpenInMaps();
@@ -19,7 +23,7 @@ export function SelectionCard({ chargers, current, staleTime }) {
   if (chargers.length > 1) {
     return (
       <SectionCard hasRows title={`${chargers.length} chargers here`}>
-        <ScrollView style={styles.rows}>
+        <ScrollView style={{ maxHeight: height * MAX_ROWS_HEIGHT_FRACTION }}>
           {chargers.map(charger => (
             <Fragment key={charger.id}>
               <Divider />
@@ -53,7 +57,6 @@ export function SelectionCard({ chargers, current, staleTime }) {
 }
 
 const styles = StyleSheet.create({
-  rows: { maxHeight: 270 },
   actions: { flexDirection: 'row', gap: 8, paddingBottom: 14 },
   action: { flex: 1 },
 });

@@ -9,7 +9,10 @@ import {
   SINGAPORE_REGION,
 } from '../../utils/mapRegion';
 
-const NEIGHBOURHOOD_ZOOM = 15.2;
+// About 1 km across a phone, where most chargers have a pin of their own.
+const NEIGHBOURHOOD_ZOOM = 15.8;
+// Zooming past the level at which a cluster splits leaves room between its parts.
+const EXPANSION_ZOOM_MARGIN = 0.4;
 // How far above the centre a selected pin ends up, as a fraction of the viewport's height.
 const SELECTED_PIN_OFFSET = 0.1;
 
@@ -39,6 +42,15 @@ export function useMapCamera() {
     [width],
   );
 
+  // At the marker limit a cluster's expansionZoom can be below the current zoom.
+  const expandCluster = useCallback(
+    cluster => {
+      const minZoom = getRegionZoom(regionRef.current, width) + 1;
+      moveTo(cluster, Math.max(cluster.expansionZoom + EXPANSION_ZOOM_MARGIN, minZoom));
+    },
+    [moveTo, width],
+  );
+
   /** Pans a pin out of the lower half of the viewport, which its card covers. */
   const revealPin = useCallback(({ lat }) => {
     const viewport = regionRef.current;
@@ -56,5 +68,5 @@ export function useMapCamera() {
   }, [localPosition, moveTo]);
 
   const zoom = getRegionZoom(region, width);
-  return { mapRef, region, zoom, handleRegionChange, moveTo, revealPin };
+  return { mapRef, region, zoom, handleRegionChange, moveTo, expandCluster, revealPin };
 }

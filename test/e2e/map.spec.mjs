@@ -10,7 +10,8 @@ import { getMarkers, openMapAt, openTab } from './support/map.mjs';
 
 const TALL_VIEWPORT = { width: 390, height: 12_000 };
 
-const isSimpleSite = ({ hasDC, liveStatus }) => !hasDC && liveStatus.total === 3;
+const isSimpleSite = ({ hasDC, connectorCount, liveStatus }) =>
+  !hasDC && connectorCount === 3 && liveStatus.total === 3;
 
 /** The sum of pins and cluster sizes. */
 async function countChargersOnMap(page) {
@@ -49,6 +50,23 @@ test('acceptance 3: with DC only, the list and the map show the same DC chargers
 
   expect(rowLabels.filter(label => !/, DC [\d.]+ kW/.test(label))).toEqual([]);
   await expect.poll(() => countChargersOnMap(page)).toBe(dcChargerCount);
+});
+
+test('a drag that starts on a pin pans the map and selects nothing', async ({ device, server }) => {
+  const { page } = device;
+  const charger = await findCharger(server, isSimpleSite);
+  await openMapAt(device, charger);
+  await page.getByRole('searchbox').last().fill(charger.name);
+  const pin = getMarkers(page).and(page.getByLabel(charger.name));
+  await pin.hover();
+  const { x, y, width, height } = await pin.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 80, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+
+  await expect.poll(async () => (await pin.boundingBox()).x).toBeCloseTo(x + 80, -1);
+  await expect(page.getByRole('button', { name: 'Details' })).toBeHidden();
 });
 
 test('the open list shows a new free count without a reload', async ({ device, server }) => {
@@ -101,7 +119,7 @@ test('a refresh keeps the scroll position of the list', async ({ device, server 
   const scroller = page.locator('div').filter({ has: getChargerRows(page) });
   const getScrollOffset = () =>
     scroller.evaluateAll(elements => Math.max(...elements.map(element => element.scrollTop)));
-  await getChargerRows(page).first().hover();
+  await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 600);
   await expect.poll(getScrollOffset).toBe(600);
   const subtitle = page.getByText(/have a free stall/);

@@ -7,6 +7,8 @@ import './map.css';
 
 const MIN_LABEL_SCALE = 3000;
 const MAX_CLICK_DISTANCE = 4;
+const MIN_SCALE = 400;
+const MAX_SCALE = 700_000;
 const ZOOM_PER_WHEEL_PIXEL = 0.002;
 
 /**
@@ -50,11 +52,24 @@ export function FakeMapView({
     }
   }
 
-  function zoom({ deltaY }) {
-    setCamera(previous => ({
-      ...previous,
-      scale: previous.scale * 2 ** (-deltaY * ZOOM_PER_WHEEL_PIXEL),
-    }));
+  function zoomAtPointer({ deltaY, clientX, clientY }) {
+    setCamera(previous => {
+      const requestedScale = previous.scale * 2 ** (-deltaY * ZOOM_PER_WHEEL_PIXEL);
+      const newScale = Math.min(Math.max(requestedScale, MIN_SCALE), MAX_SCALE);
+      const degreesPerPixelChange = 1 / previous.scale - 1 / newScale;
+      return {
+        lat: previous.lat - (clientY - height / 2) * degreesPerPixelChange,
+        lng: previous.lng + (clientX - width / 2) * degreesPerPixelChange,
+        scale: newScale,
+      };
+    });
+  }
+
+  // The browser ends a drag with a click. A click from the keyboard has a `detail` of 0.
+  function ignoreClickAfterDrag(event) {
+    if (event.detail > 0 && dragDistanceRef.current > MAX_CLICK_DISTANCE) {
+      event.stopPropagation();
+    }
   }
 
   return (
@@ -63,9 +78,10 @@ export function FakeMapView({
       className={dark ? 'fake-map dark' : 'fake-map'}
       onPointerDown={() => (dragDistanceRef.current = 0)}
       onPointerMove={pan}
-      onWheel={zoom}
+      onWheel={zoomAtPointer}
+      onClickCapture={ignoreClickAfterDrag}
     >
-      <svg aria-hidden onClick={() => dragDistanceRef.current < MAX_CLICK_DISTANCE && onPress()}>
+      <svg aria-hidden onClick={onPress}>
         {PLANNING_AREAS.map(area => (
           <path key={area.name} d={getPath(area.rings)} />
         ))}
@@ -84,7 +100,11 @@ export function FakeMapView({
           key={marker.key}
           aria-label={marker.label}
           className={marker.appearance.kind}
-          style={{ left: getX(marker.lng), top: getY(marker.lat) }}
+          style={{
+            left: getX(marker.lng),
+            top: getY(marker.lat),
+            zIndex: marker.appearance.isSelected ? 1 : 0,
+          }}
           onClick={() => onMarkerPress(marker)}
         >
           <MarkerGraphic {...marker.appearance} />

@@ -35,12 +35,12 @@
 }
 
 .fake-map.dark {
-  background: #070d22;
+  background: #02050f;
 }
 
 .fake-map.dark > svg {
-  fill: #141d3e;
-  stroke: #2b3868;
+  fill: #0a122d;
+  stroke: #222e5c;
 }
 
 .fake-map.dark text {

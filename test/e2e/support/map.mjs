@@ -1,5 +1,7 @@
 import { openChargerList } from './chargers.mjs';
 
+const WHEEL_PIXELS_PER_ZOOM_LEVEL = 500;
+
 export const getMarkers = page => page.getByTestId('map').getByRole('button');
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
@@ -15,4 +17,14 @@ export async function openMapAt(device, { lat, lng }) {
   await device.setPermission('location', 'granted');
   await device.setPosition({ lat, lng });
   await openMap(device);
+}
+
+/** Zooms about the centre of the viewport. A negative `levelCount` zooms out. */
+export async function zoomMap(page, levelCount) {
+  const { width, height } = page.viewportSize();
+  await page.getByTestId('map').dispatchEvent('wheel', {
+    deltaY: -levelCount * WHEEL_PIXELS_PER_ZOOM_LEVEL,
+    clientX: width / 2,
+    clientY: height / 2,
+  });
 }

@@ -33,12 +33,18 @@ export function ChargerRow({ charger, current, origin, staleTime, onPress, hasSt
         <View style={hasLargeText ? styles.stackedSummary : styles.summary}>
           <View style={!hasLargeText && styles.identity}>
             <View style={styles.nameRow}>
-              <ThemedText variant="titleSmall" numberOfLines={2} style={styles.name}>
+              <ThemedText
+                variant="titleSmall"
+                numberOfLines={hasLargeText ? 4 : 2}
+                style={styles.name}
+              >
                 {charger.name}
               </ThemedText>
               {isStarred && <Glyph name="star" color={colors.primary} size={16} />}
             </View>
-            {text.streetAddress && <Caption numberOfLines={1}>{text.streetAddress}</Caption>}
+            {text.streetAddress && (
+              <Caption numberOfLines={hasLargeText ? 2 : 1}>{text.streetAddress}</Caption>
+            )}
             <Caption>{text.area}</Caption>
           </View>
           <RateLabel {...text.rate} />
@@ -66,7 +72,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
   body: { flex: 1, gap: 5 },
   summary: { flexDirection: 'row', gap: 8 },
-  stackedSummary: { alignItems: 'flex-start', gap: 4 },
+  stackedSummary: { gap: 4 },
   identity: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   name: { flexShrink: 1 },

@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { formatPrice } from '../../utils/format';
 import { Caption, ThemedText } from '../common/ThemedText';
 
 /** `price` is null where no rate is published. `current`, if given, says whose rate it is. */
 export function RateLabel({ price, current }) {
+  const hasLargeText = useHasLargeText();
   if (price === null) {
     return <Caption>rate n/a</Caption>;
   }
   return (
-    <View style={styles.rate}>
+    <View style={hasLargeText ? styles.inlineRate : styles.rate}>
       <ThemedText variant="titleLarge" style={styles.price}>
         {current && (
           <ThemedText variant="labelSmall" color="onSurfaceVariant">{`${current} `}</ThemedText>
@@ -22,6 +24,7 @@ export function RateLabel({ price, current }) {
 
 const styles = StyleSheet.create({
   rate: { alignItems: 'flex-end' },
+  inlineRate: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   price: { fontSize: 16 },
   unit: { fontSize: 12, lineHeight: 16 },
 });

@@ -1,17 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Caption, ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
 /** A row of a SectionCard. `children` sit at its right, or below when the row is too narrow. */
 export function DetailRow({ title, subtitle, children, ...containerProps }) {
+  const hasLargeText = useHasLargeText();
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <>
       <Divider />
       <Container style={styles.row} {...containerProps}>
-        <View style={styles.text}>
-          <ThemedText variant="titleSmall" numberOfLines={2}>
+        <View style={[styles.text, hasLargeText && styles.fullWidth]}>
+          <ThemedText variant="titleSmall" numberOfLines={hasLargeText ? 4 : 2}>
             {title}
           </ThemedText>
           {subtitle && <Caption>{subtitle}</Caption>}
@@ -33,5 +35,6 @@ const styles = StyleSheet.create({
     rowGap: 4,
     paddingVertical: 10,
   },
+  fullWidth: { flexBasis: '100%' },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

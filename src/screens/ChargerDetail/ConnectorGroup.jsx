@@ -7,6 +7,7 @@ import { Glyph } from '../../components/common/Glyph';
 import { Tag } from '../../components/common/Tag';
 import { Caption, ThemedText } from '../../components/common/ThemedText';
 import { RADIUS } from '../../config/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { countByStatus, groupByPosition } from '../../utils/connectors';
 import { joinDetails } from '../../utils/format';
 import { formatDuration } from '../../utils/time';
@@ -55,6 +56,8 @@ function describeGroupStatus({ current, connectors }) {
 export function ConnectorGroup({ group, takenAt, isStale }) {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
+  const hasLargeText = useHasLargeText();
+  const rateLabel = <RateLabel price={group.pricePerKwh} />;
   const plug = PLUGS[group.plugType];
   const isCollapsible = group.connectors.length > COLLAPSED_CONNECTOR_COUNT + 1;
   const shownConnectors =
@@ -70,8 +73,9 @@ export function ConnectorGroup({ group, takenAt, isStale }) {
         <View style={styles.flexibleText}>
           <ThemedText variant="titleSmall">{`${plug.label} · ${group.powerKw} kW`}</ThemedText>
           <Caption>{describeGroupStatus(group)}</Caption>
+          {hasLargeText && rateLabel}
         </View>
-        <RateLabel price={group.pricePerKwh} />
+        {!hasLargeText && rateLabel}
       </View>
       <View style={styles.connectors}>
         {groupByPosition(shownConnectors).map(([position, connectors]) => (

@@ -48,7 +48,7 @@ export function PriceRanking({ entries, current, origin, staleTime }) {
 }
 
 const styles = StyleSheet.create({
-  orders: { flexDirection: 'row', gap: 8, marginVertical: -2 },
-  order: { flex: 1 },
+  orders: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -2 },
+  order: { flexGrow: 1 },
   rows: { marginBottom: -10 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { selectIsStarred } from '../../store/favouritesSlice';
 import { Glyph } from '../common/Glyph';
 import { SurfaceCard } from '../common/SectionCard';
@@ -20,6 +21,7 @@ import { StatusTile } from './StatusTile';
 export function ChargerRow({ charger, current, origin, staleTime, onPress, hasStarMark = true }) {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
+  const isStacked = useIsNarrowScreen() || hasLargeText;
   const isStarred = useSelector(state => hasStarMark && selectIsStarred(state, charger.id));
   const text = getChargerRowText({ charger, current, origin, staleTime, isStarred });
   return (
@@ -30,8 +32,8 @@ export function ChargerRow({ charger, current, origin, staleTime, onPress, hasSt
     >
       <StatusTile counts={text.counts} isStale={Boolean(staleTime)} />
       <View style={styles.body}>
-        <View style={hasLargeText ? styles.stackedSummary : styles.summary}>
-          <View style={!hasLargeText && styles.identity}>
+        <View style={isStacked ? styles.stackedSummary : styles.summary}>
+          <View style={!isStacked && styles.identity}>
             <View style={styles.nameRow}>
               <ThemedText
                 variant="titleSmall"
@@ -47,7 +49,7 @@ export function ChargerRow({ charger, current, origin, staleTime, onPress, hasSt
             )}
             <Caption>{text.area}</Caption>
           </View>
-          <RateLabel {...text.rate} />
+          <RateLabel {...text.rate} isInline={isStacked} />
         </View>
         <View style={styles.tags}>
           <Tag {...text.powerTag} />
@@ -72,7 +74,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
   body: { flex: 1, gap: 5 },
   summary: { flexDirection: 'row', gap: 8 },
-  stackedSummary: { gap: 4 },
+  stackedSummary: { gap: 2 },
   identity: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   name: { flexShrink: 1 },

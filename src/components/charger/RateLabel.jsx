@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { formatPrice } from '../../utils/format';
 import { Caption, ThemedText } from '../common/ThemedText';
 
 /** `price` is null where no rate is published. `current`, if given, says whose rate it is. */
-export function RateLabel({ price, current }) {
-  const hasLargeText = useHasLargeText();
+export function RateLabel({ price, current, isInline }) {
   if (price === null) {
     return <Caption>rate n/a</Caption>;
   }
   return (
-    <View style={hasLargeText ? styles.inlineRate : styles.rate}>
+    <View style={isInline ? styles.inlineRate : styles.rate}>
       <ThemedText variant="titleLarge" style={styles.price}>
         {current && (
           <ThemedText variant="labelSmall" color="onSurfaceVariant">{`${current} `}</ThemedText>

@@ -30,6 +30,7 @@ function getPowerTag(charger, current) {
 export function getChargerRowText({ charger, current, origin, staleTime, isStarred }) {
   const counts = getCounts(charger.liveStatus, current);
   const rate = getLowestRate(charger, current);
+  const isRateLabelled = !current && hasBothCurrents(charger);
   const powerTag = getPowerTag(charger, current);
   const streetAddress = isNamedAfterAddress(charger) ? null : getStreetAddress(charger);
   const distance = origin && formatDistance(getDistanceMeters(origin, charger));
@@ -49,7 +50,7 @@ export function getChargerRowText({ charger, current, origin, staleTime, isStarr
     .join(', ');
   return {
     counts,
-    rate: { price: rate?.price ?? null, current: hasBothCurrents(charger) ? rate?.current : null },
+    rate: { price: rate?.price ?? null, current: isRateLabelled ? rate?.current : null },
     powerTag,
     streetAddress,
     area: joinDetails(distance, charger.district, staleTime && `as of ${staleTime}`),

@@ -57,7 +57,7 @@ export function ConnectorGroup({ group, takenAt, isStale }) {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const hasLargeText = useHasLargeText();
-  const rateLabel = <RateLabel price={group.pricePerKwh} />;
+  const rateLabel = <RateLabel price={group.pricePerKwh} isInline={hasLargeText} />;
   const plug = PLUGS[group.plugType];
   const isCollapsible = group.connectors.length > COLLAPSED_CONNECTOR_COUNT + 1;
   const shownConnectors =

@@ -120,7 +120,7 @@ func TestSnapshotReachesAnonymousSocketsOnEveryReplica(t *testing.T) {
 	}
 }
 
-func TestOnSnapshotRunsBeforeSocketsAreTold(t *testing.T) {
+func TestOnSnapshotRunsBeforeTheBroadcast(t *testing.T) {
 	r := startReplica(t, testenv.StartRedis(t))
 	socket := r.openSocket()
 

@@ -2,6 +2,7 @@ import notifee, { AndroidImportance } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { ANDROID_NOTIFICATION_OPTIONS, escapeHtml } from './androidNotificationOptions';
 import { isAndroidBackground, onAppActive } from './appLifecycle';
+import { createTaskQueue } from '../utils/taskQueue';
 
 const SERVICE_CHANNEL = {
   id: 'foreground-service',
@@ -27,6 +28,8 @@ async function displayServiceNotification({ title, body }) {
 
 export function createForegroundService() {
   const hasForegroundService = Platform.OS === 'android';
+  // A stop must not overtake a start in progress, which would leave the service running.
+  const enqueue = createTaskQueue();
   let requestedContent = null;
   let finishServiceTask = null;
 
@@ -45,7 +48,13 @@ export function createForegroundService() {
     }
   }
 
-  onAppActive(applyRequest);
+  async function stopService() {
+    finishServiceTask?.();
+    finishServiceTask = null;
+    await notifee.stopForegroundService();
+  }
+
+  onAppActive(() => enqueue(applyRequest));
 
   return {
     hasForegroundService,
@@ -53,15 +62,13 @@ export function createForegroundService() {
     async startForegroundService(content) {
       if (hasForegroundService) {
         requestedContent = content;
-        await applyRequest();
+        await enqueue(applyRequest);
       }
     },
 
     async stopForegroundService() {
       requestedContent = null;
-      finishServiceTask?.();
-      finishServiceTask = null;
-      await notifee.stopForegroundService();
+      await enqueue(stopService);
     },
   };
 }

@@ -36,6 +36,22 @@ test('stopping ends the service and its headless task', async () => {
   expect(NotifeeApiModule.stopForegroundService).toHaveBeenCalledTimes(1);
 });
 
+test('a stop during a start leaves no service running', async () => {
+  const { backgroundDelivery, NotifeeApiModule } = await launchAdapters({ platform: 'android' });
+  let isRunning = false;
+  let stopping;
+  NotifeeApiModule.createChannel.mockImplementation(async () => {
+    stopping = backgroundDelivery.stopForegroundService();
+  });
+  NotifeeApiModule.displayNotification.mockImplementation(async () => (isRunning = true));
+  NotifeeApiModule.stopForegroundService.mockImplementation(async () => (isRunning = false));
+
+  await backgroundDelivery.startForegroundService(content);
+  await stopping;
+
+  expect(isRunning).toBe(false);
+});
+
 describe('in the background', () => {
   const launchInBackground = () => launchAdapters({ platform: 'android', appState: 'background' });
 

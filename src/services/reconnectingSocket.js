@@ -12,10 +12,11 @@ export function getReconnectDelayMs(failureCount) {
 }
 
 /**
- * Keeps a connection to /websocket until `close()`. `onOpen(send)` runs for each connection, where
- * `send(message)` writes to it. `onMessage` receives each parsed ServerMessage.
+ * Keeps a connection to /websocket until `close()`. `onOpen({ send, reconnect })` runs for each
+ * connection; both functions do nothing once it has ended. `onMessage` receives each parsed
+ * ServerMessage. `onClose(closeCode)` runs before each reconnection, with the server's code if any.
  */
-export function openReconnectingSocket({ apiUrl, onOpen, onMessage }) {
+export function openReconnectingSocket({ apiUrl, onOpen, onMessage, onClose }) {
   let socket = null;
   let timeoutId;
   let failureCount = 0;
@@ -34,22 +35,28 @@ export function openReconnectingSocket({ apiUrl, onOpen, onMessage }) {
     }
   }
 
-  function reconnectLater() {
+  function reconnectLater(closeCode) {
     close();
+    onClose?.(closeCode);
     setTimer(connect, getReconnectDelayMs(failureCount));
     failureCount += 1;
   }
 
   function connect() {
     const connection = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/websocket`);
-    connection.onopen = () => onOpen(message => connection.send(JSON.stringify(message)));
+    const isOpen = () => connection === socket && connection.readyState === WebSocket.OPEN;
+    connection.onopen = () =>
+      onOpen({
+        send: message => isOpen() && connection.send(JSON.stringify(message)),
+        reconnect: () => isOpen() && reconnectLater(),
+      });
     connection.onmessage = event => {
       // Reset here and not on open: a server that accepts and then closes must still see backoff.
       failureCount = 0;
       setTimer(reconnectLater, IDLE_TIMEOUT_MS);
       onMessage(JSON.parse(event.data));
     };
-    connection.onclose = reconnectLater;
+    connection.onclose = event => reconnectLater(event.code);
     socket = connection;
     setTimer(reconnectLater, IDLE_TIMEOUT_MS);
   }

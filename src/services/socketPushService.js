@@ -2,6 +2,8 @@ import { v4 as createUuid } from 'uuid';
 import { createEmitter } from '../utils/emitter';
 import { openReconnectingSocket } from './reconnectingSocket';
 
+const UNAUTHORIZED_CLOSE_CODE = 4401;
+
 /**
  * The PushService without a vendor. Its socket is separate from that of the live updates, which
  * stays anonymous. The push token only routes to that socket, so each process creates its own.
@@ -11,47 +13,41 @@ export function createSocketPushService({ apiUrl, getAccessToken, discardAccessT
   const messages = createEmitter();
   let pushToken = null;
   let socket = null;
-  // `{ send, state }`, where state is 'anonymous', 'awaitingToken', 'tokenSent' or 'authenticated'.
-  let connection = null;
+  let isAuthenticated = false;
 
-  async function authenticateConnection() {
-    const startedConnection = connection;
-    connection.state = 'awaitingToken';
-    const accessToken = await getAccessToken().catch(() => null);
-    if (startedConnection !== connection || !socket.isOpen()) {
-      return;
-    }
-    if (accessToken) {
-      connection.send({ type: 'authenticate', accessToken });
-    }
-    connection.state = accessToken ? 'tokenSent' : 'anonymous';
-  }
-
-  function handleOpen(send) {
-    // The server closes a connection whose token is invalid, without another answer.
-    if (connection?.state === 'tokenSent') {
-      discardAccessToken();
-    }
-    connection = { send, state: 'anonymous' };
-    authenticateConnection();
+  // A failed registration is retried with the socket's backoff.
+  function authenticateConnection(connection) {
+    getAccessToken().then(
+      accessToken => connection.send({ type: 'authenticate', accessToken }),
+      connection.reconnect,
+    );
   }
 
   function handleMessage({ type, notification }) {
     if (type === 'notification') {
       messages.emit(notification);
     } else if (type === 'authenticated') {
-      connection.state = 'authenticated';
-    } else if (connection.state === 'anonymous') {
-      // Each heartbeat retries a registration that failed.
-      authenticateConnection();
+      isAuthenticated = true;
+    }
+  }
+
+  function handleClose(closeCode) {
+    isAuthenticated = false;
+    if (closeCode === UNAUTHORIZED_CLOSE_CODE) {
+      discardAccessToken();
     }
   }
 
   function setListening(isListening) {
     socket?.close();
-    connection = null;
+    isAuthenticated = false;
     socket = isListening
-      ? openReconnectingSocket({ apiUrl, onOpen: handleOpen, onMessage: handleMessage })
+      ? openReconnectingSocket({
+          apiUrl,
+          onOpen: authenticateConnection,
+          onMessage: handleMessage,
+          onClose: handleClose,
+        })
       : null;
   }
 
@@ -63,7 +59,7 @@ export function createSocketPushService({ apiUrl, getAccessToken, discardAccessT
     async unregister() {
       pushToken = null;
       // The server binds a connection to the push token that it authenticated with.
-      if (connection?.state === 'authenticated') {
+      if (isAuthenticated) {
         setListening(true);
       }
     },

@@ -1,3 +1,5 @@
+const ABNORMAL_CLOSE_CODE = 1006;
+
 /** The global WebSocket in tests. A test plays the server with `accept`, `receive` and `drop`. */
 export class FakeWebSocket {
   static CONNECTING = 0;
@@ -32,8 +34,8 @@ export class FakeWebSocket {
     this.onmessage?.({ data: JSON.stringify(message) });
   }
 
-  drop() {
+  drop(code = ABNORMAL_CLOSE_CODE) {
     this.close();
-    this.onclose?.();
+    this.onclose?.({ code });
   }
 }

@@ -31,8 +31,13 @@ export function createInstallApi(httpClient, session) {
     /** @returns {Promise<Schemas['SubscriptionList']>} */
     listSubscriptions: () => sendRequest('get', '/subscriptions'),
     /** @returns {Promise<Schemas['Subscription']>} */
-    putSubscription: ({ chargerId, kind, current }) =>
-      sendRequest('put', '/subscriptions', { chargerId, kind, current: current ?? undefined }),
+    putSubscription: ({ chargerId, kind, current, expiresAt }) =>
+      sendRequest('put', '/subscriptions', {
+        chargerId,
+        kind,
+        current: current ?? undefined,
+        expiresAt,
+      }),
     cancelSubscription: id => sendRequest('delete', `/subscriptions/${id}`),
     /** @returns {Promise<Schemas['NotificationList']>} */
     listNotifications: () => sendRequest('get', '/notifications'),

@@ -1,12 +1,13 @@
 import { getErrorCode } from '../api/errors';
 import {
   deleteAlertStatus,
+  enableServerAlerts,
   getAlertKey,
   selectCanDeliver,
   selectStatusesByKey,
   setAlertStatus,
 } from '../store/alertsSlice';
-import { selectFavourites } from '../store/favouritesSlice';
+import { selectFavourites, updateFavourite } from '../store/favouritesSlice';
 
 /** The field of a favourite that turns on each kind of subscription. */
 export const FAVOURITE_FIELDS_BY_KIND = { lastFree: 'alertLastFree', price: 'alertPrice' };
@@ -28,6 +29,13 @@ export function listFavouriteAlerts(state) {
   );
 }
 
+/** Also resumes an alert that is paused. */
+export const turnOnFavouriteAlert = (chargerId, kind) => dispatch => {
+  dispatch(enableServerAlerts());
+  dispatch(deleteAlertStatus(getAlertKey({ kind, chargerId })));
+  dispatch(updateFavourite(chargerId, { [FAVOURITE_FIELDS_BY_KIND[kind]]: true }));
+};
+
 async function subscribeAlert(installApi, alert) {
   try {
     await installApi.putSubscription(alert);
@@ -41,41 +49,48 @@ async function subscribeAlert(installApi, alert) {
   }
 }
 
-/** Makes the server's `subscriptions` match the favourites' toggles, and records each outcome. */
-export async function reconcileFavouriteAlerts({ store, installApi }, subscriptions) {
-  const alerts = listFavouriteAlerts(store.getState());
+const findSubscription = (subscriptions, key, state) =>
+  subscriptions.find(other => getAlertKey(other) === key && other.state === state);
+
+async function cancelUnexpectedAlerts({ store, installApi }, alerts, subscriptions) {
   const expectedKeys = new Set(alerts.map(getAlertKey));
-  const previousStatuses = selectStatusesByKey(store.getState());
-  const findSubscription = (key, state) =>
-    subscriptions.find(other => getAlertKey(other) === key && other.state === state);
-  let isOverLimit = false;
-
-  function reconcileAlert(alert) {
-    const key = getAlertKey(alert);
-    const activeSubscription = findSubscription(key, 'active');
-    if (activeSubscription) {
-      const isCurrent = activeSubscription.current === alert.current;
-      return isCurrent ? 'active' : subscribeAlert(installApi, alert);
-    }
-    const isNewlyRefused = previousStatuses[key] === 'active' && findSubscription(key, 'cancelled');
-    if (isNewlyRefused || previousStatuses[key] === 'refused') {
-      return 'refused';
-    }
-    return isOverLimit ? 'overLimit' : subscribeAlert(installApi, alert);
-  }
-
   // The status goes first, so that the app's own cancellation is never read as a refusal.
-  for (const key of Object.keys(previousStatuses).filter(other => !expectedKeys.has(other))) {
-    store.dispatch(deleteAlertStatus(key));
+  for (const key of Object.keys(selectStatusesByKey(store.getState()))) {
+    if (!expectedKeys.has(key)) {
+      store.dispatch(deleteAlertStatus(key));
+    }
   }
   for (const subscription of subscriptions) {
     if (subscription.state === 'active' && !expectedKeys.has(getAlertKey(subscription))) {
       await installApi.cancelSubscription(subscription.id);
     }
   }
+}
+
+/** The server cancels a subscription by itself only when its push is refused. */
+const isRefused = (subscriptions, key, status) =>
+  status === 'refused' ||
+  (status === 'active' && Boolean(findSubscription(subscriptions, key, 'cancelled')));
+
+/** Makes the server's `subscriptions` match the favourites' toggles, and records each outcome. */
+export async function reconcileFavouriteAlerts(context, subscriptions) {
+  const { store, installApi } = context;
+  const alerts = listFavouriteAlerts(store.getState());
+  await cancelUnexpectedAlerts(context, alerts, subscriptions);
+  let isOverLimit = false;
   for (const alert of alerts) {
-    const status = await reconcileAlert(alert);
+    const key = getAlertKey(alert);
+    const activeSubscription = findSubscription(subscriptions, key, 'active');
+    let status;
+    if (activeSubscription) {
+      const hasSameCurrent = activeSubscription.current === alert.current;
+      status = hasSameCurrent ? 'active' : await subscribeAlert(installApi, alert);
+    } else if (isRefused(subscriptions, key, selectStatusesByKey(store.getState())[key])) {
+      status = 'refused';
+    } else {
+      status = isOverLimit ? 'overLimit' : await subscribeAlert(installApi, alert);
+    }
     isOverLimit ||= status === 'overLimit';
-    store.dispatch(setAlertStatus({ key: getAlertKey(alert), status }));
+    store.dispatch(setAlertStatus({ key, status }));
   }
 }

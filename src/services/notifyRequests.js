@@ -1,10 +1,9 @@
 import { getErrorCode } from '../api/errors';
 import {
-  deleteRequest,
+  changeRequestId,
   endRequest,
   mergeRequests,
   selectActiveRequests,
-  storeRequest,
 } from '../store/alertsSlice';
 import { selectIsForeground } from '../store/deviceSlice';
 import { observeState } from '../store/observeState';
@@ -46,8 +45,8 @@ async function restoreRequest({ store, installApi, presentNotification }, reques
   const { id, chargerId, chargerName, kind } = request;
   const now = new Date().toISOString();
   try {
-    store.dispatch(storeRequest(await installApi.putSubscription(request)));
-    store.dispatch(deleteRequest(id));
+    const restoredRequest = await installApi.putSubscription(request);
+    store.dispatch(changeRequestId({ previousId: id, id: restoredRequest.id }));
   } catch (error) {
     const errorCode = getErrorCode(error);
     if (errorCode === 'already_free') {
@@ -55,7 +54,7 @@ async function restoreRequest({ store, installApi, presentNotification }, reques
       await presentNotification({ id, kind, chargerId, title: chargerName, body });
       store.dispatch(endRequest({ id, state: 'fired', endedAt: now }));
     } else if (PERMANENT_ERROR_CODES.includes(errorCode)) {
-      store.dispatch(endRequest({ id, state: 'cancelled', endedAt: now }));
+      store.dispatch(endRequest({ id, state: 'refused', endedAt: now }));
     } else {
       throw error;
     }
@@ -66,7 +65,7 @@ async function restoreRequest({ store, installApi, presentNotification }, reques
 export async function reconcileRequests(context, serverRequests) {
   const { store, installApi } = context;
   expireRequests(store);
-  store.dispatch(mergeRequests(serverRequests));
+  store.dispatch(mergeRequests({ serverRequests, now: Date.now() }));
   const activeRequests = selectActiveRequests(store.getState());
   const isListedIn = (requests, { id }) => requests.some(request => request.id === id);
   for (const request of serverRequests) {

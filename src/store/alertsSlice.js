@@ -1,5 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { toggleValue } from '../utils/array';
+import { mergeRequestRecords } from '../utils/requestRecords';
 import { selectPermissions } from './deviceSlice';
 
 export const getAlertKey = ({ kind, chargerId }) => `${kind}:${chargerId}`;
@@ -17,17 +18,6 @@ const INITIAL_STATE = {
   syncErrorMessage: null,
 };
 
-function mergeRequestState(localState, serverState) {
-  if (!localState || serverState === 'fired') {
-    return serverState;
-  }
-  if (localState !== 'active') {
-    return localState;
-  }
-  // The server cancels a subscription by itself only when its push is refused.
-  return serverState === 'cancelled' ? 'refused' : serverState;
-}
-
 /** What this phone has asked of the server. It is persisted, so that a lost install can be restored. */
 export const alertsSlice = createSlice({
   name: 'alerts',
@@ -40,26 +30,21 @@ export const alertsSlice = createSlice({
     storeRequest(state, { payload: request }) {
       state.requests = [request, ...state.requests.filter(({ id }) => id !== request.id)];
     },
-    /** `state` is 'cancelled', 'expired' or 'fired'. */
+    /** `state` is 'cancelled', 'expired', 'fired' or 'refused'. */
     endRequest({ requests }, { payload: { id, state, endedAt } }) {
       const request = requests.find(other => other.id === id && other.state === 'active');
       if (request) {
         Object.assign(request, { state, endedAt });
       }
     },
-    /** Takes the server's list, and keeps the active requests that it lacks, to be restored. */
-    mergeRequests(state, { payload: serverRequests }) {
-      const lostRequests = state.requests.filter(
-        local => local.state === 'active' && !serverRequests.some(({ id }) => id === local.id),
-      );
-      const mergedRequests = serverRequests.map(request => {
-        const local = state.requests.find(({ id }) => id === request.id);
-        return { ...local, ...request, state: mergeRequestState(local?.state, request.state) };
-      });
-      state.requests = [...lostRequests, ...mergedRequests];
+    mergeRequests(state, { payload: { serverRequests, now } }) {
+      state.requests = mergeRequestRecords(state.requests, serverRequests, now);
     },
-    deleteRequest(state, { payload: id }) {
-      state.requests = state.requests.filter(request => request.id !== id);
+    /** A restored request keeps its state, which the user may have changed meanwhile. */
+    changeRequestId(state, { payload: { previousId, id } }) {
+      state.requests = state.requests
+        .filter(request => request.id !== id)
+        .map(request => (request.id === previousId ? { ...request, id } : request));
     },
     setAlertStatus(state, { payload: { key, status } }) {
       state.statusesByKey[key] = status;
@@ -105,7 +90,7 @@ export const {
   storeRequest,
   endRequest,
   mergeRequests,
-  deleteRequest,
+  changeRequestId,
   setAlertStatus,
   deleteAlertStatus,
   setDigestEnabled,

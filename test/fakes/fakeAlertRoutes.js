@@ -61,7 +61,8 @@ export function addAlertRoutes(server) {
     return [204];
   });
   addInstallRoute('Get', '/subscriptions', ({ subscriptions }) => [200, { subscriptions }]);
-  addInstallRoute('Put', '/subscriptions', ({ subscriptions }, { chargerId, kind, current }) => {
+  addInstallRoute('Put', '/subscriptions', ({ subscriptions }, request) => {
+    const { chargerId, kind, current, expiresAt = getTimestamp(12 * HOUR_MS) } = request;
     const charger = server.chargers.find(({ id }) => id === chargerId);
     if (!charger) {
       return createError(404, 'not_found');
@@ -86,7 +87,7 @@ export function addAlertRoutes(server) {
       current,
       state: 'active',
       createdAt: getTimestamp(),
-      expiresAt: kind === 'notifyFree' ? getTimestamp(12 * HOUR_MS) : undefined,
+      expiresAt: kind === 'notifyFree' ? expiresAt : undefined,
     });
     return [200, subscriptions[0]];
   });

@@ -1,11 +1,7 @@
 import { act } from '@testing-library/react-native';
-import { HOUR_MS, MINUTE_MS } from '../../src/config/constants';
-import {
-  enableServerAlerts,
-  selectRequests,
-  selectStatusesByKey,
-  setDigestEnabled,
-} from '../../src/store/alertsSlice';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/config/constants';
+import { turnOnFavouriteAlert } from '../../src/services/favouriteSubscriptions';
+import { selectRequests, selectStatusesByKey, setDigestEnabled } from '../../src/store/alertsSlice';
 import { starCharger, unstarCharger, updateFavourite } from '../../src/store/favouritesSlice';
 import { selectBanners } from '../../src/store/inboxSlice';
 import { addAlertRoutes } from '../fakes/fakeAlertRoutes';
@@ -42,8 +38,7 @@ const listRequests = (method, path) =>
 
 async function turnOnPriceAlert() {
   await dispatchAndWait(runtime, starCharger(FUNAN, null));
-  await dispatchAndWait(runtime, enableServerAlerts());
-  await changeFavourite({ alertPrice: true });
+  await dispatchAndWait(runtime, turnOnFavouriteAlert(FUNAN.id, 'price'));
 }
 
 async function requestDcStall() {
@@ -64,6 +59,18 @@ async function resumeApp() {
 async function setConnected(isConnected) {
   phone.connectivity.setConnected(isConnected);
   await advanceTime();
+}
+
+/** Runs `action` after the app has started the request, and before the server answers it. */
+function runOnNextSubscriptionPut(action) {
+  const { interceptors } = runtime.httpClient;
+  const interceptorId = interceptors.request.use(request => {
+    if (request.method === 'put' && request.url === '/subscriptions') {
+      interceptors.request.eject(interceptorId);
+      action();
+    }
+    return request;
+  });
 }
 
 /** The old process is left offline, so that it sends nothing. */
@@ -169,6 +176,17 @@ describe('a favourite alert', () => {
     expect(alerts.listActive()).toMatchObject([{ kind: 'lastFree' }]);
   });
 
+  test('turned off offline does not show what the server sent meanwhile', async () => {
+    await setConnected(false);
+    await changeFavourite({ alertPrice: false });
+    alerts.addNotification({ kind: 'price', chargerId: FUNAN.id });
+
+    await setConnected(true);
+
+    expect(selectState(selectBanners)).toEqual([]);
+    expect(alerts.install.notifications).toEqual([]);
+  });
+
   test('is retried after a server error', async () => {
     server.fault = 'error';
     await changeFavourite({ alertLastFree: true });
@@ -187,6 +205,16 @@ describe('a favourite alert', () => {
 
     expect(alerts.listActive()).toEqual([]);
     expect(selectState(selectStatusesByKey)).toEqual({ 'price:funan': 'refused' });
+  });
+
+  test('resumed during a sync is created again', async () => {
+    alerts.endSubscription(alerts.listActive()[0], 'cancelled');
+    await resumeApp();
+    runOnNextSubscriptionPut(() => runtime.store.dispatch(turnOnFavouriteAlert(FUNAN.id, 'price')));
+
+    await changeFavourite({ alertLastFree: true });
+
+    expect(alerts.listActive()).toHaveLength(2);
   });
 
   test('over the limit is not retried by a timer', async () => {
@@ -264,6 +292,56 @@ describe('a Notify me request', () => {
     expect(alerts.listActive()).toEqual([]);
   });
 
+  test('cancelled offline stays cancelled and silent if the server fired it meanwhile', async () => {
+    await setConnected(false);
+    cancelRequest();
+    alerts.fireRequest();
+
+    await setConnected(true);
+
+    expect(selectState(selectBanners)).toEqual([]);
+    expect(selectState(selectRequests)).toMatchObject([{ state: 'cancelled' }]);
+  });
+
+  test('that is restored keeps its expiry time', async () => {
+    const [{ expiresAt }] = alerts.listActive();
+    await advanceTime(HOUR_MS);
+    alerts.install = null;
+
+    await resumeApp();
+
+    expect(alerts.listActive()).toMatchObject([{ expiresAt }]);
+  });
+
+  test('cancelled while it is being restored is cancelled on the server', async () => {
+    const [{ id }] = alerts.listActive();
+    alerts.install = null;
+    runOnNextSubscriptionPut(() => runtime.serverAlerts.cancelRequest(id));
+
+    await resumeApp();
+
+    expect(alerts.listActive()).toEqual([]);
+  });
+
+  test('that cannot be restored stays listed as refused', async () => {
+    alerts.install = null;
+    server.chargers = [];
+
+    await resumeApp();
+
+    expect(selectState(selectRequests)).toMatchObject([{ state: 'refused' }]);
+  });
+
+  test('that the server no longer lists is removed a day after it ended', async () => {
+    cancelRequest();
+    await advanceTime(DAY_MS);
+    alerts.install.subscriptions = [];
+
+    await resumeApp();
+
+    expect(selectState(selectRequests)).toEqual([]);
+  });
+
   test('that the server cancelled is marked refused', async () => {
     alerts.endSubscription(alerts.listActive()[0], 'cancelled');
 
@@ -326,12 +404,19 @@ describe('a notification', () => {
   });
 
   test('is collected by a background fetch after a restart', async () => {
+    await dispatchAndWait(runtime, setDigestEnabled(true));
     await restartInBackground();
     alerts.addNotification({ kind: 'digest' });
 
     await phone.backgroundDelivery.runFetch();
 
     expect(phone.notifications.displayedNotifications).toMatchObject([{ url: 'kosong://network' }]);
+  });
+
+  test('of a digest that was turned off is not shown', async () => {
+    await receivePush(alerts.addNotification({ kind: 'digest' }));
+
+    expect(selectState(selectBanners)).toEqual([]);
   });
 
   test('whose acknowledgement failed is not shown again after a restart', async () => {

@@ -1,12 +1,10 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { ALERT_ICONS } from '../../components/alert/alertIcons';
-import { FAVOURITE_FIELDS_BY_KIND } from '../../services/favouriteSubscriptions';
 import {
-  deleteAlertStatus,
-  enableServerAlerts,
-  getAlertKey,
-  selectStatusesByKey,
-} from '../../store/alertsSlice';
+  FAVOURITE_FIELDS_BY_KIND,
+  turnOnFavouriteAlert,
+} from '../../services/favouriteSubscriptions';
+import { getAlertKey, selectStatusesByKey } from '../../store/alertsSlice';
 import { selectIsConnected } from '../../store/deviceSlice';
 import { updateFavourite } from '../../store/favouritesSlice';
 import { AlertToggle } from './AlertToggle';
@@ -22,16 +20,13 @@ export function ServerAlertToggle({
   const dispatch = useDispatch();
   const { chargerId } = favourite;
   const field = FAVOURITE_FIELDS_BY_KIND[kind];
-  const key = getAlertKey({ kind, chargerId });
-  const status = useSelector(selectStatusesByKey)[key];
+  const status = useSelector(selectStatusesByKey)[getAlertKey({ kind, chargerId })];
   const isConnected = useSelector(selectIsConnected);
   const isQueued = favourite[field] && !pauseMessage && !status && !isConnected;
 
   async function turnOn() {
     if (await requestAlertPermission('notifications')) {
-      dispatch(enableServerAlerts());
-      dispatch(deleteAlertStatus(key));
-      dispatch(updateFavourite(chargerId, { [field]: true }));
+      dispatch(turnOnFavouriteAlert(chargerId, kind));
     }
   }
 

@@ -22,6 +22,7 @@ export function createFakeAdapters({ createStorage, showPrompt, openSettings }) 
     geofencing: createFakeGeofencing(location),
     secureStorage: createFakeSecureStorage(createStorage('keychain')),
     backgroundDelivery: createFakeBackgroundDelivery(),
+    appearance: { setColorScheme() {} },
     haptics: { tap() {} },
     deviceInfo: { platform: 'android', version: '1.0.0' },
     splashScreen: { hide() {} },

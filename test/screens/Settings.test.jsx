@@ -159,6 +159,7 @@ describe('deleting the data', () => {
 
 test('the appearance also applies to native views', async () => {
   const phone = createPhone();
+  jest.spyOn(phone.appearance, 'setColorScheme');
   await openSettings(phone);
 
   await pressByRole('radio', 'Dark');

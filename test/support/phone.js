@@ -51,7 +51,6 @@ export function createPhone({
     apiUrl: 'http://kosong.test',
     favouriteStore: cloud.createFavouriteStore(),
     MapView: FakeMapView,
-    appearance: { setColorScheme: jest.fn() },
     haptics: { tap: jest.fn() },
     createPushService: () => pushService,
     pushService,

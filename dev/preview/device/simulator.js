@@ -89,7 +89,6 @@ export function createSimulator() {
     adapters: {
       ...fakes,
       apiUrl: `${location.origin}/api/${state.settings.deviceId}`,
-      appearance: { setColorScheme() {} },
       MapView: FakeMapView,
       createPushService: createSocketPushService,
       favouriteStore: createCloudFavouriteStore(

@@ -131,7 +131,7 @@ func saveNationalSums(ctx context.Context, db *gorm.DB, key period, sums periodS
 }
 
 // scanRows scans each row into destinations and calls onRow. It avoids the per-row reflection of GORM's Scan,
-// which would dominate the time to read a charger's 336 rows.
+// which would dominate the time to read hundreds of small rows.
 func scanRows(query *gorm.DB, destinations []any, onRow func()) error {
 	rows, err := query.Rows()
 	if err != nil {

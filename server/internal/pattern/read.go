@@ -2,7 +2,9 @@ package pattern
 
 import (
 	"context"
+	"encoding/binary"
 	"fmt"
+	"slices"
 
 	"gorm.io/gorm"
 
@@ -28,19 +30,21 @@ func Get(ctx context.Context, db *gorm.DB, chargerID string, current charger.Cur
 // GetWeeks returns a charger's sums over Window. They are all zero for a charger without samples.
 func GetWeeks(ctx context.Context, db *gorm.DB, chargerNumber int32) (*Weeks, error) {
 	blockIndex, byteOffset := locateCharger(chargerNumber)
-	query := db.WithContext(ctx).Raw(
-		"SELECT period, substr(sums, ? + 1, ?) FROM occupancy_sums WHERE block_index = ? AND period < ?",
-		byteOffset, chargerByteCount, blockIndex, recentPeriod)
-	var weeks Weeks
-	var key int64
-	var data []byte
-	err := scanRows(query, []any{&key, &data}, func() {
-		for currentIndex := range weeks {
-			weeks[currentIndex][key/BucketCount][key%BucketCount] = chargerSums(data).getSum(currentIndex)
-		}
-	})
+	// One value of 336 records, each a period and its sums, is read in a fraction of the time of 336 rows.
+	var records []byte
+	err := db.WithContext(ctx).Raw(
+		"SELECT string_agg(int2send(period) || substr(sums, ? + 1, ?), '') FROM occupancy_sums WHERE block_index = ? AND period < ?",
+		byteOffset, chargerByteCount, blockIndex, recentPeriod).Row().Scan(&records)
 	if err != nil {
 		return nil, fmt.Errorf("get occupancy sums of charger number %d: %w", chargerNumber, err)
+	}
+	const periodByteCount = 2
+	var weeks Weeks
+	for record := range slices.Chunk(records, periodByteCount+chargerByteCount) {
+		key, sums := binary.BigEndian.Uint16(record), chargerSums(record[periodByteCount:])
+		for currentIndex := range weeks {
+			weeks[currentIndex][key/BucketCount][key%BucketCount] = sums.getSum(currentIndex)
+		}
 	}
 	return &weeks, nil
 }

@@ -1,7 +1,9 @@
 import {
+  expireRequest,
   freeOneStall,
   getButton,
   openFullCharger,
+  refuseRequest,
   requestNotification,
 } from '../support/alerts.mjs';
 import { defineScene } from '../support/scene.mjs';
@@ -14,6 +16,20 @@ defineScene('notify-fired-banner', async fixtures => {
   await freeOneStall(fixtures.server, await requestNotification(fixtures));
   await fixtures.device.page.getByText(/^Alert fired at/).waitFor();
 });
+
+// The socket is muted, so that the screen still shows the charger as full.
+defineScene('notify-already-free', async fixtures => {
+  const { device, server } = fixtures;
+  await device.page.routeWebSocket(/websocket$/, () => {});
+  await device.setPermission('notifications', 'granted');
+  await freeOneStall(server, await openFullCharger(fixtures));
+  await getButton(device.page, 'Notify me').click();
+  await device.page.getByText('A stall is free right now.').waitFor();
+});
+
+defineScene('notify-expired', expireRequest);
+
+defineScene('notify-undelivered', refuseRequest);
 
 defineScene('notify-offline', async fixtures => {
   await openFullCharger(fixtures);

@@ -67,6 +67,20 @@ defineScene('favourites-paused', async fixtures => {
   await device.page.getByText('Paused on this phone').waitFor();
 });
 
+// The response is replaced, because the real limit needs 100 favourites.
+defineScene('favourites-over-limit', async fixtures => {
+  const { device } = fixtures;
+  await device.setPermission('notifications', 'granted');
+  await starMatchingCharger(fixtures);
+  await device.page.route('**/api/*/subscriptions', route =>
+    route.request().method() === 'PUT'
+      ? route.fulfill({ status: 409, json: { code: 'subscription_limit', message: 'limit' } })
+      : route.fallback(),
+  );
+  await getSwitch(device.page, 'Price changes').click();
+  await device.page.getByText('Paused: too many alerts are on').waitFor();
+});
+
 defineScene('favourites-permission-hint', async fixtures => {
   const { device } = fixtures;
   await device.setPermission('notifications', 'blocked');

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import {
   confirmEmail,
+  expireRequest,
   freeOneStall,
   getButton,
   getSwitch,
   navigateToSettings,
   openSettings,
+  refuseRequest,
   requestNotification,
   submitEmail,
   turnOnDigest,
@@ -61,6 +63,12 @@ defineScene('settings-requests', async fixtures => {
   await openSettings(device);
 });
 
+defineScene('settings-requests-ended', async fixtures => {
+  const refusedCharger = await refuseRequest(fixtures);
+  await expireRequest(fixtures, ({ id }) => id !== refusedCharger.id);
+  await openSettings(fixtures.device);
+});
+
 defineScene(
   'settings-offline',
   async ({ device }) => {
@@ -102,4 +110,22 @@ defineScene('settings-sync-android', async ({ device }) => {
   });
   await navigateToSettings(device.page);
   await device.page.getByText('Included in Android backup').waitFor();
+});
+
+// The row shows only during the first read of the cloud store, which here never ends.
+defineScene('settings-sync-pending', async ({ device }) => {
+  await device.page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      return key === 'cloud:favourites' ? new Promise(() => {}) : getItem.call(this, key);
+    };
+  });
+  await openSettings(device);
+  await device.page.getByText('Syncing…').scrollIntoViewIfNeeded();
+});
+
+defineScene('settings-sync-newer-format', async ({ device }) => {
+  await device.page.evaluate(() => localStorage.setItem('cloud:favourites', '{"version":2}'));
+  await openSettings(device);
+  await device.page.getByText('Update Kosong to sync').scrollIntoViewIfNeeded();
 });

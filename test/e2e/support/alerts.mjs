@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { findCharger, openChargerDetail, openChargerList } from './chargers.mjs';
+import { findCharger, MINUTE_MS, openChargerDetail, openChargerList } from './chargers.mjs';
 import { openTab } from './map.mjs';
+
+const REQUEST_LIFETIME_MS = 12 * 60 * MINUTE_MS;
 
 export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -55,6 +57,31 @@ export async function requestNotification(fixtures, predicate) {
 export async function freeOneStall(server, charger) {
   await server.setFreeCount(charger.id, 1);
   await server.poll();
+}
+
+/** Leaves a request on the screen whose push the sender refused. */
+export async function refuseRequest(fixtures) {
+  const { device, server } = fixtures;
+  const charger = await requestNotification(fixtures);
+  await device.close();
+  await server.setPushRefusal(true);
+  await freeOneStall(server, charger);
+  const { authorization } = device.traffic.findLast(({ method }) => method === 'PUT').headers;
+  await expect
+    .poll(() => server.getJson('/subscriptions', { authorization }))
+    .toMatchObject({ subscriptions: [{ state: 'cancelled' }] });
+  await openChargerDetail(device, charger);
+  await device.page.getByText("Your alert couldn't be delivered.").waitFor();
+  return charger;
+}
+
+/** Leaves a request on the screen that has expired by the phone's clock. */
+export async function expireRequest(fixtures, predicate) {
+  const { device } = fixtures;
+  const charger = await requestNotification(fixtures, predicate);
+  await device.advanceClock(REQUEST_LIFETIME_MS);
+  await openChargerDetail(device, charger);
+  await device.page.getByText('Your request expired after 12 hours.').waitFor();
 }
 
 /** Runs `action`, and resolves when the server has answered the PUT to `path` that it causes. */

@@ -12,8 +12,8 @@ export function createServerDriver(backend) {
     };
   }
 
-  async function getJson(path) {
-    const response = await fetch(backend.apiUrl + path);
+  async function getJson(path, headers) {
+    const response = await fetch(backend.apiUrl + path, { headers });
     if (!response.ok) {
       throw new Error(`GET ${path} responded ${response.status}: ${await response.text()}`);
     }

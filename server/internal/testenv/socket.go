@@ -38,7 +38,12 @@ func (s *Socket) SendAccessToken(accessToken string) {
 func (s *Socket) Authenticate(accessToken string) {
 	s.t.Helper()
 	s.SendAccessToken(accessToken)
-	require.EqualValues(s.t, "authenticated", s.ReadMessage().Type)
+	message := s.ReadMessage()
+	// Every socket gets announcements, so that of an earlier poll can precede the reply.
+	for message.Type == oapi.ServerMessageTypeSnapshot {
+		message = s.ReadMessage()
+	}
+	require.EqualValues(s.t, "authenticated", message.Type)
 }
 
 // ReadMessage returns the next message, which must match the ServerMessage schema of openapi.yaml.

@@ -140,3 +140,27 @@ describe('the banner', () => {
     expect(queryButton(BANNER_NAME)).toBeNull();
   });
 });
+
+// A native stack cannot reorder its screens, so the covering screen has to be popped.
+describe('an alert for a charger that another charger covers', () => {
+  async function pressNotification(chargerId) {
+    await act(() => phone.notifications.press({ url: `kosong://chargers/${chargerId}` }));
+    await waitForRender();
+  }
+
+  test.each([
+    ['banner', () => pressButton(BANNER_NAME)],
+    ['notification', () => pressNotification(FUNAN.id)],
+  ])('returns to it from a %s', async (_, pressAlert) => {
+    await requestFunan();
+    await pressNotification(JEWEL.id);
+    await fireRequest();
+
+    await pressAlert();
+
+    expect(screen.getByRole('heading', { name: 'Funan' })).toBeVisible();
+    expect(
+      screen.queryByRole('heading', { name: 'Jewel', includeHiddenElements: true }),
+    ).toBeNull();
+  });
+});

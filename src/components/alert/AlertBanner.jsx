@@ -41,7 +41,7 @@ function BannerCard({ notification: { id, kind, title, body, chargerId } }) {
   function openSubject() {
     dispatch(dismissBanner(id));
     if (chargerId) {
-      navigation.navigate('ChargerDetail', { chargerId });
+      navigation.navigate('ChargerDetail', { chargerId }, { pop: true });
     } else {
       navigation.navigate('Tabs', { screen: 'Network' }, { pop: true });
     }

@@ -42,6 +42,24 @@ async function openWithSyncedChanges(changes) {
   return phone;
 }
 
+test('the last-free-stall alert says that it cannot fire with one stall', async () => {
+  const [connectorGroup] = CLOSED_SITE.connectors;
+  const charger = buildCharger({ connectors: [{ ...connectorGroup, connectorCount: 1 }] });
+  server.chargers = [charger];
+
+  await openFavouritesWith(charger);
+
+  expect(screen.getByText('Needs two or more stalls')).toBeVisible();
+});
+
+test('a followed current that the charger has lost can still be changed', async () => {
+  server.chargers = [buildCharger({ name: 'Funan' })];
+
+  await openWithSyncedChanges({ current: 'DC' });
+
+  expect(screen.getByRole('radio', { name: 'All' })).toBeVisible();
+});
+
 describe('starring', () => {
   test('there are no favourites at first', async () => {
     await renderApp();

@@ -10,6 +10,7 @@ import { Touchable } from '../../components/common/Touchable';
 import { CURRENT_OPTIONS } from '../../config/constants';
 import { useAlertPermission } from '../../hooks/useAlertPermission';
 import { updateFavourite } from '../../store/favouritesSlice';
+import { filterByCurrent, hasBothCurrents } from '../../utils/charger';
 import { formatQuantity, joinDetails } from '../../utils/format';
 import { ArrivalAlertToggle } from './ArrivalAlertToggle';
 import { ServerAlertToggle } from './ServerAlertToggle';
@@ -21,7 +22,13 @@ const formatSummary = (activeCount, pausedCount) =>
     pausedCount > 0 && `${formatQuantity(pausedCount, 'alert')} paused`,
   ) || 'No alerts on';
 
-export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpanded }) {
+const countConnectors = (charger, current) =>
+  filterByCurrent(charger.connectors, current).reduce(
+    (sum, group) => sum + group.connectorCount,
+    0,
+  );
+
+export function FavouriteAlerts({ favourite, charger, isInitiallyExpanded }) {
   const { colors } = useTheme();
   const dispatch = useDispatch();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
@@ -30,6 +37,9 @@ export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpand
   const alertCount = [alertLastFree, alertPrice, alertArrival].filter(Boolean).length;
   const pauseMessages = usePauseMessages(favourite);
   const pausedCount = Object.values(pauseMessages).filter(Boolean).length;
+  const connectorCount = countConnectors(charger, favourite.current);
+  // Without the switch, alerts would follow a current that the charger has lost, and never fire.
+  const hasCurrentSwitch = hasBothCurrents(charger) || connectorCount === 0;
   const toggleProps = { favourite, requestAlertPermission };
   return (
     <>
@@ -59,6 +69,7 @@ export function FavouriteAlerts({ favourite, hasCurrentSwitch, isInitiallyExpand
           <ServerAlertToggle
             kind="lastFree"
             label="Last free stall"
+            description={connectorCount < 2 ? 'Needs two or more stalls' : null}
             pauseMessage={pauseMessages.lastFree}
             {...toggleProps}
           />

@@ -16,7 +16,7 @@ import { useOpenCharger } from '../../hooks/useOpenCharger';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { selectPosition } from '../../store/deviceSlice';
 import { selectFavourites } from '../../store/favouritesSlice';
-import { getCounts, getSelectableCurrent, hasBothCurrents } from '../../utils/charger';
+import { getCounts, getSelectableCurrent } from '../../utils/charger';
 import { formatFreeChargerCount, joinDetails } from '../../utils/format';
 import { FavouriteAlerts } from './FavouriteAlerts';
 import { UnlistedFavouriteCard } from './UnlistedFavouriteCard';
@@ -73,7 +73,7 @@ function FavouriteCards({ query, listed, unlisted, staleTime }) {
           />
           <FavouriteAlerts
             favourite={favourite}
-            hasCurrentSwitch={hasBothCurrents(charger)}
+            charger={charger}
             isInitiallyExpanded={index === 0}
           />
         </SurfaceCard>

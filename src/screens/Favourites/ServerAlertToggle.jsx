@@ -14,6 +14,7 @@ export function ServerAlertToggle({
   favourite,
   kind,
   label,
+  description,
   pauseMessage,
   requestAlertPermission,
 }) {
@@ -34,7 +35,7 @@ export function ServerAlertToggle({
     <AlertToggle
       icon={ALERT_ICONS[kind]}
       label={label}
-      description={isQueued ? "Starts when you're back online" : null}
+      description={isQueued ? "Starts when you're back online" : description}
       isOn={Boolean(favourite[field])}
       pauseMessage={pauseMessage}
       onTurnOn={turnOn}

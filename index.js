@@ -9,8 +9,8 @@ import { createRuntime } from './src/services/runtime';
 
 const runtime = createRuntime(createPhoneAdapters());
 
-function Root() {
+function PhoneApp() {
   return createElement(App, { runtime });
 }
 
-AppRegistry.registerComponent(appName, () => Root);
+AppRegistry.registerComponent(appName, () => PhoneApp);

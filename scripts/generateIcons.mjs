@@ -6,7 +6,7 @@ import sharp from 'sharp';
 const MARK_PATH = 'assets/icon/mark.svg';
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const IOS_CATALOG_DIRECTORY = 'ios/Kosong/Images.xcassets';
-const BACKGROUND_COLOUR = '#002682';
+const BACKGROUND_COLOR = '#002682';
 const TRANSPARENT = '#00000000';
 const ANDROID_DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 
@@ -21,7 +21,7 @@ const ANDROID_ICONS = [
 
 const APP_ICON = { size: 1024, markRatio: 0.62 };
 const IOS_ICONS = [
-  { name: 'AppIcon.appiconset/light', ...APP_ICON, background: BACKGROUND_COLOUR },
+  { name: 'AppIcon.appiconset/light', ...APP_ICON, background: BACKGROUND_COLOR },
   // iOS draws its own background behind the dark icon, and tints by luminance.
   { name: 'AppIcon.appiconset/dark', ...APP_ICON },
   { name: 'AppIcon.appiconset/tinted', ...APP_ICON, background: '#000000', isWhite: true },
@@ -36,7 +36,7 @@ function renderMark(size, isWhite) {
 
 function createCircle(size) {
   return Buffer.from(
-    `<svg width="${size}" height="${size}"><circle cx="50%" cy="50%" r="48%" fill="${BACKGROUND_COLOUR}"/></svg>`,
+    `<svg width="${size}" height="${size}"><circle cx="50%" cy="50%" r="48%" fill="${BACKGROUND_COLOR}"/></svg>`,
   );
 }
 

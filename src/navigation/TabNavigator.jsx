@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { RaisedTabBar } from '../components/layout/RaisedTabBar';
 import { ChargersScreen } from '../screens/Chargers/ChargersScreen';
 import { FavouritesScreen } from '../screens/Favourites/FavouritesScreen';
-import { MapScreen } from '../screens/Map/MapScreen';
+import { ChargerMapScreen } from '../screens/Map/ChargerMapScreen';
 import { NetworkScreen } from '../screens/Network/NetworkScreen';
 import { PricesScreen } from '../screens/Prices/PricesScreen';
 
@@ -10,7 +10,7 @@ const Tab = createBottomTabNavigator();
 
 const TABS = [
   { name: 'Chargers', component: ChargersScreen, iconName: 'ev-station' },
-  { name: 'Map', component: MapScreen, iconName: 'map-outline' },
+  { name: 'Map', component: ChargerMapScreen, iconName: 'map-outline' },
   { name: 'Prices', component: PricesScreen, iconName: 'tag-outline' },
   { name: 'Network', component: NetworkScreen, iconName: 'chart-timeline-variant' },
   { name: 'Favourites', component: FavouritesScreen, iconName: 'star-outline' },

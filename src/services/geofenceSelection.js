@@ -3,7 +3,7 @@ import { sortByDistance } from '../utils/distance';
 export const GEOFENCE_RADIUS_METERS = 300;
 
 // The most that iOS monitors for one app.
-export const MAX_GEOFENCE_COUNT = 20;
+const MAX_GEOFENCE_COUNT = 20;
 
 /**
  * Returns the geofences of the `chargers` nearest to `position`. Without a position, those that

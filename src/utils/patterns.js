@@ -39,7 +39,7 @@ export const formatOccupancy = occupancyPct =>
 export const hasEnoughData = cells => cells.some(cell => cell.occupancyPct !== null);
 
 /** True until every weekday has enough data to name its quietest hours. */
-export const isPatternBuilding = ({ quietestHoursByWeekday }) =>
+export const isPatternIncomplete = ({ quietestHoursByWeekday }) =>
   quietestHoursByWeekday.some(({ hours }) => hours.length === 0);
 
 /** Turns ascending hours into runs of `{ startHour, hourCount }`. */

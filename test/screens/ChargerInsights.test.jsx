@@ -9,7 +9,7 @@ const FUNAN = buildMixedCharger({ name: 'Funan' });
 const PATTERNS_PATH = '/chargers/funan/patterns';
 const FORECAST_PATH = '/chargers/funan/forecast';
 
-const repeat = (count, createItem) =>
+const buildArray = (count, createItem) =>
   Array.from({ length: count }, (_, index) => createItem(index));
 
 /** Occupancy rises through each day: a bucket's percentage is twice its index. */
@@ -20,9 +20,9 @@ function buildPatterns({
 } = {}) {
   const buildCell = bucket => ({ occupancyPct: getOccupancyPct(bucket), sampleCount: 48 });
   return {
-    weekdays: repeat(7, () => repeat(48, buildCell)),
-    quietestHoursByWeekday: repeat(7, () => ({ hours, isUsuallyFree })),
-    heatMap: repeat(5, () => repeat(24, hour => buildCell(2 * hour))),
+    weekdays: buildArray(7, () => buildArray(48, buildCell)),
+    quietestHoursByWeekday: buildArray(7, () => ({ hours, isUsuallyFree })),
+    heatMap: buildArray(5, () => buildArray(24, hour => buildCell(2 * hour))),
     heatMapQuietestHours: { hours, isUsuallyFree },
   };
 }
@@ -179,6 +179,17 @@ describe('forecast', () => {
     await openFunan();
 
     expect(screen.queryByText('Chance of a free stall')).toBeNull();
+  });
+
+  test('that failed can be tried again', async () => {
+    const forecast = server.responses[FORECAST_PATH];
+    delete server.responses[FORECAST_PATH];
+    await openFunan();
+    server.responses[FORECAST_PATH] = forecast;
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Chance of a free stall')).toBeVisible();
   });
 
   test('is hidden once the status is stale', async () => {

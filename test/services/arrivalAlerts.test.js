@@ -38,14 +38,14 @@ async function moveTo(phone, position) {
   await advanceTime();
 }
 
-const arrive = phone => moveTo(phone, moveNorth(JEWEL, 200));
+const enterGeofence = phone => moveTo(phone, moveNorth(JEWEL, 200));
 const listGeofenceIds = async phone => (await phone.geofencing.list()).map(({ id }) => id).sort();
 
 describe('notification', () => {
   test('gives the lots and the free count, and links to the charger', async () => {
     const { phone } = await startWithArrivalAlerts();
 
-    await arrive(phone);
+    await enterGeofence(phone);
 
     expect(phone.notifications.displayedNotifications).toEqual([
       {
@@ -62,7 +62,7 @@ describe('notification', () => {
     await setAppState('background');
     await advanceTime(15 * MINUTE_MS);
 
-    await arrive(phone);
+    await enterGeofence(phone);
 
     expect(phone.notifications.displayedNotifications[0].body).toBe('B3 · Lot 41; B3 · Lot 42.');
   });
@@ -77,31 +77,31 @@ describe('notification', () => {
 
   test('does not repeat when the position drifts across the edge', async () => {
     const { phone } = await startWithArrivalAlerts();
-    await arrive(phone);
+    await enterGeofence(phone);
 
     await moveTo(phone, moveNorth(JEWEL, 320));
-    await arrive(phone);
+    await enterGeofence(phone);
 
     expect(phone.notifications.displayedNotifications).toHaveLength(1);
   });
 
   test('is shown again on a later visit', async () => {
     const { phone } = await startWithArrivalAlerts();
-    await arrive(phone);
+    await enterGeofence(phone);
     await moveTo(phone, moveNorth(JEWEL, 5000));
     await advanceTime(HOUR_MS);
 
-    await arrive(phone);
+    await enterGeofence(phone);
 
     expect(phone.notifications.displayedNotifications).toHaveLength(2);
   });
 
   test('does not repeat when a restart registers the geofence again', async () => {
     const { phone } = await startWithArrivalAlerts();
-    await arrive(phone);
+    await enterGeofence(phone);
     await advanceTime(HOUR_MS);
     const restartedPhone = restartPhone(phone);
-    await arrive(restartedPhone);
+    await enterGeofence(restartedPhone);
 
     await startRuntime(restartedPhone);
 
@@ -112,7 +112,7 @@ describe('notification', () => {
     const { phone, server } = await startWithArrivalAlerts();
     const requestCount = server.requests.length;
 
-    await arrive(phone);
+    await enterGeofence(phone);
     await advanceTime(MINUTE_MS / 2);
 
     expect(server.requests).toHaveLength(requestCount);
@@ -126,7 +126,7 @@ describe('notification', () => {
     const restartedPhone = restartPhone(phone);
     await startRuntime(restartedPhone);
 
-    await arrive(restartedPhone);
+    await enterGeofence(restartedPhone);
 
     expect(restartedPhone.notifications.displayedNotifications).toHaveLength(1);
     expect(server.requests).toHaveLength(requestCount);

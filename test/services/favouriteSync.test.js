@@ -17,7 +17,7 @@ const listNames = runtime =>
   selectFavourites(runtime.store.getState())
     .map(favourite => favourite.name)
     .sort();
-const star = (runtime, charger) => dispatchAndWait(runtime, starCharger(charger, null));
+const addFavourite = (runtime, charger) => dispatchAndWait(runtime, starCharger(charger, null));
 const setCloudAvailable = (runtime, isAvailable) => {
   runtime.adapters.favouriteStore.isAvailable = isAvailable;
 };
@@ -34,7 +34,7 @@ beforeEach(() => {
 test('a star on one device appears on the other', async () => {
   const [first, second] = await startTwoDevices();
 
-  await star(first, FUNAN);
+  await addFavourite(first, FUNAN);
 
   expect(listNames(second)).toEqual(['Funan']);
 });
@@ -42,7 +42,7 @@ test('a star on one device appears on the other', async () => {
 test('a star made without the cloud syncs when it returns', async () => {
   const [first, second] = await startTwoDevices();
   setCloudAvailable(first, false);
-  await star(first, FUNAN);
+  await addFavourite(first, FUNAN);
 
   setCloudAvailable(first, true);
   await advanceTime(MINUTE_MS);
@@ -64,7 +64,7 @@ test('concurrent stars on two devices both survive', async () => {
 
 test('a device that missed an unstar does not resurrect the favourite', async () => {
   const [first, second] = await startTwoDevices();
-  await star(first, FUNAN);
+  await addFavourite(first, FUNAN);
   setCloudAvailable(second, false);
   await dispatchAndWait(first, unstarCharger(FUNAN.id));
 
@@ -76,7 +76,7 @@ test('a device that missed an unstar does not resurrect the favourite', async ()
 
 test('an unstar wins over a star from a device whose clock is ahead', async () => {
   const [first, second] = await startTwoDevices();
-  await star(first, FUNAN);
+  await addFavourite(first, FUNAN);
   jest.setSystemTime(Date.now() - HOUR_MS);
 
   await dispatchAndWait(second, unstarCharger(FUNAN.id));
@@ -90,7 +90,7 @@ test.each([
   ['invalid records', '{"version":1,"records":[null,{"chargerId":"funan","updatedAt":9e15}]}'],
 ])('cloud data with %s does not erase local favourites', async (description, text) => {
   const phone = createPhone();
-  await star(await startRuntime(phone), FUNAN);
+  await addFavourite(await startRuntime(phone), FUNAN);
 
   const cloud = createFakeCloud(text);
   const runtime = await startRuntime(createPhone({ cloud, createStorage: phone.createStorage }));
@@ -101,7 +101,7 @@ test.each([
 test('cloud data of a newer format is not overwritten', async () => {
   const cloud = createFakeCloud('{"version":2}');
 
-  await star(await startRuntime(createPhone({ cloud })), FUNAN);
+  await addFavourite(await startRuntime(createPhone({ cloud })), FUNAN);
 
   expect(cloud.text).toBe('{"version":2}');
 });
@@ -110,7 +110,7 @@ test('an unavailable cloud is reported in the sync status', async () => {
   const runtime = await startRuntime();
   setCloudAvailable(runtime, false);
 
-  await star(runtime, FUNAN);
+  await addFavourite(runtime, FUNAN);
 
   expect(selectSyncStatus(runtime.store.getState())).toBe('unavailable');
 });

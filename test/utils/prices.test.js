@@ -7,7 +7,7 @@ const rankNames = (chargers, options, order = 'cheapest') =>
   rankByPrice(listPricedChargers(chargers, { current: 'AC', ...options }), order).map(
     ({ name }) => name,
   );
-const summarize = prices => summarizePrices(prices.map(price => ({ price })));
+const summarizeRates = prices => summarizePrices(prices.map(price => ({ price })));
 
 describe('ranking', () => {
   const chargers = [
@@ -48,7 +48,7 @@ describe('ranking', () => {
 
 describe('summary', () => {
   test('gives the lowest, median and highest rate', () => {
-    expect(summarize([1.0, 0.25, 0.5, 0.75])).toMatchObject({
+    expect(summarizeRates([1.0, 0.25, 0.5, 0.75])).toMatchObject({
       lowest: 0.25,
       median: 0.625,
       highest: 1,
@@ -58,7 +58,7 @@ describe('summary', () => {
   test.each([[[0.39, 0.5, 0.78, 0.78, 0.91]], [[0.7, 0.7]]])(
     'counts each of %j in a bin',
     prices => {
-      const binCounts = summarize(prices).bins.map(bin => bin.count);
+      const binCounts = summarizeRates(prices).bins.map(bin => bin.count);
 
       expect(binCounts.reduce((sum, count) => sum + count)).toBe(prices.length);
     },

@@ -10,7 +10,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"kosong/internal/database"
 	"kosong/internal/forecast"
 	"kosong/internal/lta/ltatest"
 	"kosong/internal/pattern"
@@ -23,10 +22,7 @@ import (
 func runBacktestCommand(t *testing.T, args ...string) string {
 	t.Helper()
 	databaseURL := testenv.CreateDatabase(t)
-	db, err := database.Open(databaseURL)
-	require.NoError(t, err)
-	defer database.Close(db)
-	require.NoError(t, database.Migrate(t.Context(), db))
+	db := testenv.MigrateDatabase(t, databaseURL)
 	sites := make([]ltatest.Site, 20)
 	for index := range sites {
 		sites[index] = ltatest.Site{PostalCode: fmt.Sprint(100001 + index), AC: "10"}

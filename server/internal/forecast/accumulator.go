@@ -77,8 +77,8 @@ func (a *historyAccumulator) buildHistories() map[int32]history {
 	national := newNationalProfiles(&a.national.occupancy)
 	histories := make(map[int32]history, len(a.chargers))
 	for number, accumulated := range a.chargers {
-		if past, isSufficient := newHistory(&accumulated.occupancy, a.until.Sub(accumulated.firstSeenAt), charger.CurrentAll, national); isSufficient {
-			histories[number] = past
+		if chargerHistory, isSufficient := newHistory(&accumulated.occupancy, a.until.Sub(accumulated.firstSeenAt), charger.CurrentAll, national); isSufficient {
+			histories[number] = chargerHistory
 		}
 	}
 	return histories

@@ -116,8 +116,8 @@ func collectTrainingCases(ctx context.Context, db *gorm.DB, accumulator *history
 		}
 		histories, span := accumulator.buildHistories(), newInterval(snapshots.origin, snapshots.target)
 		for _, change := range transitions {
-			if past, isServed := histories[change.chargerNumber]; isServed {
-				cases = append(cases, trainingCase{computeFeatures(past, change.origin, charger.CurrentAll, span), getOutcome(change.target)})
+			if chargerHistory, isServed := histories[change.chargerNumber]; isServed {
+				cases = append(cases, trainingCase{computeFeatures(chargerHistory, change.origin, charger.CurrentAll, span), getOutcome(change.target)})
 			}
 		}
 	}
@@ -137,11 +137,11 @@ func (r *Report) scorePairs(ctx context.Context, db *gorm.DB, accumulator *histo
 			}
 			span := newInterval(snapshots.origin, snapshots.target)
 			for _, change := range transitions {
-				past, isServed := histories[change.chargerNumber]
+				chargerHistory, isServed := histories[change.chargerNumber]
 				if !isServed {
 					continue
 				}
-				input, outcome := computeFeatures(past, change.origin, charger.CurrentAll, span), getOutcome(change.target)
+				input, outcome := computeFeatures(chargerHistory, change.origin, charger.CurrentAll, span), getOutcome(change.target)
 				probability := r.Weights.predictFree(input)
 				r.Calibration.addCase(probability, outcome)
 				score.Model.add(computeSquaredError(probability, outcome))

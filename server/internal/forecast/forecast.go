@@ -60,7 +60,7 @@ func Get(ctx context.Context, db *gorm.DB, cache *NationalCache, chargerID strin
 	if err != nil {
 		return Forecast{}, err
 	}
-	past, isSufficient := newHistory(weeks, live.TakenAt.Sub(live.FirstSeenAt), current, national)
+	chargerHistory, isSufficient := newHistory(weeks, live.TakenAt.Sub(live.FirstSeenAt), current, national)
 	if !isSufficient {
 		return Forecast{TakenAt: live.TakenAt, WithheldReason: ReasonInsufficientHistory}, nil
 	}
@@ -69,7 +69,7 @@ func Get(ctx context.Context, db *gorm.DB, cache *NationalCache, chargerID strin
 	for _, minutes := range horizonMinutes {
 		// Whole minutes keep the response, and so its ETag, constant within a minute.
 		target := now.Truncate(time.Minute).Add(time.Duration(minutes) * time.Minute)
-		input := computeFeatures(past, live.LiveStatus, current, newInterval(live.TakenAt, target))
+		input := computeFeatures(chargerHistory, live.LiveStatus, current, newInterval(live.TakenAt, target))
 		result.Horizons = append(result.Horizons, Horizon{Minutes: minutes, Probability: ServedWeights.predictFree(input)})
 	}
 	return result, nil

@@ -69,7 +69,7 @@ type features struct {
 //
 // Each connector is a two-state Markov chain, and the chains are independent. That is accurate for short intervals
 // and too confident for long ones, so the fitted correction takes over as the live state decays.
-func computeFeatures(past history, status charger.LiveStatus, current charger.Current, span interval) features {
+func computeFeatures(chargerHistory history, status charger.LiveStatus, current charger.Current, span interval) features {
 	connectorCount := float64(status.GetCounts(current).Total)
 	fullProbability, meanDecay := 1.0, 0.0
 	for index, connectorCurrent := range connectorCurrents {
@@ -78,7 +78,7 @@ func computeFeatures(past history, status charger.LiveStatus, current charger.Cu
 			continue
 		}
 		decay := span.decays[index]
-		usualOccupancy := past.charger[index].estimateOccupancy(past.national[index], span.targetKernel)
+		usualOccupancy := chargerHistory.charger[index].estimateOccupancy(chargerHistory.national[index], span.targetKernel)
 		freeToOccupied := (1 - decay) * usualOccupancy
 		occupiedToOccupied := freeToOccupied + decay
 		fullProbability *= math.Pow(freeToOccupied, float64(counts.Free)) * math.Pow(occupiedToOccupied, float64(counts.Total-counts.Free))

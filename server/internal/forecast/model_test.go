@@ -29,23 +29,23 @@ func buildUniformHistory(occupancy float64) history {
 	return history{charger: profiles{&uniform, &uniform}, national: profiles{&uniform, &uniform}}
 }
 
-func predictAfter(past history, status charger.LiveStatus, current charger.Current, takenAt time.Time, horizon time.Duration) float64 {
-	return ServedWeights.predictFree(computeFeatures(past, status, current, newInterval(takenAt, takenAt.Add(horizon))))
+func predictAfter(chargerHistory history, status charger.LiveStatus, current charger.Current, takenAt time.Time, horizon time.Duration) float64 {
+	return ServedWeights.predictFree(computeFeatures(chargerHistory, status, current, newInterval(takenAt, takenAt.Add(horizon))))
 }
 
 func TestPredictionStartsFromLiveStatus(t *testing.T) {
-	past := buildUniformHistory(0.5)
+	chargerHistory := buildUniformHistory(0.5)
 
-	assert.Less(t, predictAfter(past, fullAC, charger.CurrentAll, noon, time.Minute), 0.02)
-	assert.Greater(t, predictAfter(past, charger.LiveStatus{Free: 1, Total: 2}, charger.CurrentAll, noon, time.Minute), 0.98)
+	assert.Less(t, predictAfter(chargerHistory, fullAC, charger.CurrentAll, noon, time.Minute), 0.02)
+	assert.Greater(t, predictAfter(chargerHistory, charger.LiveStatus{Free: 1, Total: 2}, charger.CurrentAll, noon, time.Minute), 0.98)
 }
 
 func TestPredictionForgetsLiveStatusOverLongHorizon(t *testing.T) {
-	past := buildUniformHistory(0.5)
+	chargerHistory := buildUniformHistory(0.5)
 	emptyDC := charger.LiveStatus{Free: 2, Total: 2, DCFree: 2, DCTotal: 2}
 
-	fromFull := predictAfter(past, fullDC, charger.CurrentAll, noon, 8*time.Hour)
-	fromEmpty := predictAfter(past, emptyDC, charger.CurrentAll, noon, 8*time.Hour)
+	fromFull := predictAfter(chargerHistory, fullDC, charger.CurrentAll, noon, 8*time.Hour)
+	fromEmpty := predictAfter(chargerHistory, emptyDC, charger.CurrentAll, noon, 8*time.Hour)
 
 	assert.InDelta(t, fromEmpty, fromFull, 0.001)
 }
@@ -58,50 +58,50 @@ func TestUsuallyBusyChargerIsLessLikelyToBeFree(t *testing.T) {
 }
 
 func TestDCBecomesFreeSoonerThanAC(t *testing.T) {
-	past := buildUniformHistory(0.3)
+	chargerHistory := buildUniformHistory(0.3)
 
-	dc := predictAfter(past, fullDC, charger.CurrentAll, noon, 30*time.Minute)
-	ac := predictAfter(past, fullAC, charger.CurrentAll, noon, 30*time.Minute)
+	dc := predictAfter(chargerHistory, fullDC, charger.CurrentAll, noon, 30*time.Minute)
+	ac := predictAfter(chargerHistory, fullAC, charger.CurrentAll, noon, 30*time.Minute)
 
 	assert.Greater(t, dc, ac+0.2)
 }
 
 func TestACBecomesFreeSoonerByDayThanAtNight(t *testing.T) {
-	past := buildUniformHistory(0.3)
+	chargerHistory := buildUniformHistory(0.3)
 
-	byDay := predictAfter(past, fullAC, charger.CurrentAll, noon, time.Hour)
-	atNight := predictAfter(past, fullAC, charger.CurrentAll, startTime, time.Hour)
+	byDay := predictAfter(chargerHistory, fullAC, charger.CurrentAll, noon, time.Hour)
+	atNight := predictAfter(chargerHistory, fullAC, charger.CurrentAll, startTime, time.Hour)
 
 	assert.Greater(t, byDay, atNight+0.1)
 }
 
 func TestLargerFullChargerBecomesFreeSooner(t *testing.T) {
-	past := buildUniformHistory(0.3)
+	chargerHistory := buildUniformHistory(0.3)
 
-	large := predictAfter(past, charger.LiveStatus{Total: 10}, charger.CurrentAll, noon, 30*time.Minute)
-	small := predictAfter(past, fullAC, charger.CurrentAll, noon, 30*time.Minute)
+	large := predictAfter(chargerHistory, charger.LiveStatus{Total: 10}, charger.CurrentAll, noon, 30*time.Minute)
+	small := predictAfter(chargerHistory, fullAC, charger.CurrentAll, noon, 30*time.Minute)
 
 	assert.Greater(t, large, small+0.2)
 }
 
 func TestPredictionForOneCurrentIgnoresTheOther(t *testing.T) {
-	past := buildUniformHistory(0.3)
+	chargerHistory := buildUniformHistory(0.3)
 	withFreeAC := charger.LiveStatus{Free: 4, Total: 6, DCTotal: 2}
 
 	assert.Equal(t,
-		predictAfter(past, fullDC, charger.CurrentAll, noon, time.Hour),
-		predictAfter(past, withFreeAC, charger.CurrentDC, noon, time.Hour))
+		predictAfter(chargerHistory, fullDC, charger.CurrentAll, noon, time.Hour),
+		predictAfter(chargerHistory, withFreeAC, charger.CurrentDC, noon, time.Hour))
 }
 
 func TestAnotherFreeConnectorNeverLowersProbabilityOrMakesItCertain(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
-		past := buildUniformHistory(rapid.Float64Range(0, 1).Draw(t, "occupancy"))
+		chargerHistory := buildUniformHistory(rapid.Float64Range(0, 1).Draw(t, "occupancy"))
 		total := rapid.IntRange(1, 80).Draw(t, "total")
 		free := rapid.IntRange(0, total-1).Draw(t, "free")
 		horizon := time.Duration(rapid.IntRange(1, 480).Draw(t, "minutes")) * time.Minute
 
-		lower := predictAfter(past, charger.LiveStatus{Free: free, Total: total}, charger.CurrentAll, noon, horizon)
-		higher := predictAfter(past, charger.LiveStatus{Free: free + 1, Total: total}, charger.CurrentAll, noon, horizon)
+		lower := predictAfter(chargerHistory, charger.LiveStatus{Free: free, Total: total}, charger.CurrentAll, noon, horizon)
+		higher := predictAfter(chargerHistory, charger.LiveStatus{Free: free + 1, Total: total}, charger.CurrentAll, noon, horizon)
 
 		assert.Positive(t, lower)
 		assert.LessOrEqual(t, lower, higher)

@@ -83,12 +83,12 @@ func rankBusiest(candidates []candidate) []RankedCharger {
 }
 
 func rankQuietest(candidates []candidate, newest sample.Set) []RankedCharger {
-	workingCounts := make(map[int32]int, len(newest.Samples))
+	reportingCounts := make(map[int32]int, len(newest.Samples))
 	for _, chargerSample := range newest.Samples {
-		workingCounts[chargerSample.ChargerNumber] = chargerSample.Status.Total
+		reportingCounts[chargerSample.ChargerNumber] = chargerSample.Status.Total
 	}
 	largeSites := slices.DeleteFunc(slices.Clone(candidates), func(site candidate) bool {
-		return workingCounts[site.Number] < minQuietestConnectorCount
+		return reportingCounts[site.Number] < minQuietestConnectorCount
 	})
 	return rankCandidates(largeSites, func(a, b candidate) int { return pattern.CompareMeans(a.sum, b.sum) })
 }

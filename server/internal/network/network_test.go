@@ -24,7 +24,7 @@ const (
 	day          = 24 * time.Hour
 )
 
-var start = time.Date(2026, time.September, 7, 0, 0, 0, 0, time.UTC)
+var startTime = time.Date(2026, time.September, 7, 0, 0, 0, 0, time.UTC)
 
 func recordHistory(t testing.TB, db *gorm.DB, transition charger.SnapshotTransition) {
 	t.Helper()
@@ -35,7 +35,7 @@ func recordHistory(t testing.TB, db *gorm.DB, transition charger.SnapshotTransit
 
 func applySites(t *testing.T, db *gorm.DB, elapsed time.Duration, sites ...ltatest.Site) {
 	t.Helper()
-	recordHistory(t, db, ltatest.ApplySites(t, db, start.Add(elapsed), sites...))
+	recordHistory(t, db, ltatest.ApplySites(t, db, startTime.Add(elapsed), sites...))
 }
 
 func computeNetwork(t testing.TB, db *gorm.DB) network.Network {
@@ -99,7 +99,7 @@ func TestNewChargersExcludeTheBaseline(t *testing.T) {
 	applySites(t, db, day, newSite(1, "1"), newSite(2, "11"))
 
 	summary := network.ChargerSummary{ID: "100002-sp-mobility", Name: "Site 2", District: "Bishan", Operator: "SP Mobility", ConnectorCount: 2}
-	assert.Equal(t, []network.NewCharger{{ChargerSummary: summary, FirstSeenAt: start.Add(day)}}, computeNetwork(t, db).NewChargers)
+	assert.Equal(t, []network.NewCharger{{ChargerSummary: summary, FirstSeenAt: startTime.Add(day)}}, computeNetwork(t, db).NewChargers)
 }
 
 func TestNewChargersCover30DaysNewestFirst(t *testing.T) {
@@ -147,10 +147,18 @@ func TestRankingsNeedSamplesInHalfOfTheSnapshots(t *testing.T) {
 	assert.Equal(t, []string{"Site 1 75%"}, formatRanking(result.Quietest))
 }
 
-func TestQuietestNeedsFourWorkingConnectorsAndSomeUse(t *testing.T) {
+func TestQuietestNeedsSomeUse(t *testing.T) {
 	db := testenv.OpenDatabase(t)
 
-	applySites(t, db, 0, newSite(1, "1100"), newSite(2, "1110"), newSite(3, "1111"), newSite(4, "110?"))
+	applySites(t, db, 0, newSite(1, "1100"), newSite(2, "1111"))
+
+	assert.Equal(t, []string{"Site 1 50%"}, formatRanking(computeNetwork(t, db).Quietest))
+}
+
+func TestQuietestNeedsFourReportingConnectors(t *testing.T) {
+	db := testenv.OpenDatabase(t)
+
+	applySites(t, db, 0, newSite(1, "1100"), newSite(2, "1110"), newSite(3, "110?"))
 
 	assert.Equal(t, []string{"Site 2 25%", "Site 1 50%"}, formatRanking(computeNetwork(t, db).Quietest))
 }
@@ -239,7 +247,7 @@ func TestDigestListsCoverOnlyTheirPeriod(t *testing.T) {
 		sites[0].ACPrice = fmt.Sprintf("0.%d", 5+number)
 		applySites(t, db, time.Duration(number)*day, sites...)
 	}
-	after, until := start.Add(day), start.Add(2*day)
+	after, until := startTime.Add(day), startTime.Add(2*day)
 
 	newChargers, err := network.ListNewChargers(t.Context(), db, after, until)
 	require.NoError(t, err)

@@ -2,10 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { CardSkeleton } from '../../components/common/CardSkeleton';
+import { Notice } from '../../components/common/Notice';
 import { SectionCard } from '../../components/common/SectionCard';
 import { ThemedText } from '../../components/common/ThemedText';
 import { RADIUS } from '../../config/theme';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatQuantity, roundProbabilityPct } from '../../utils/format';
 
@@ -36,14 +38,29 @@ function HorizonTile({ minutes, probability }) {
   );
 }
 
-/** Shows nothing when the server withholds the forecast, or when it could not be refreshed. */
+/** Shows nothing when the server withholds the forecast. An old forecast is never shown. */
 export function ForecastCard({ chargerId, current }) {
   const { queries } = useRuntime();
-  const { data: forecast, error, isPending } = useQuery(queries.forecast(chargerId, current));
-  if (isPending) {
+  const query = useQuery(queries.forecast(chargerId, current));
+  const isOffline = useIsOffline(query);
+  const forecast = query.data;
+  if (isOffline) {
+    return null;
+  }
+  if (query.isPending) {
     return <CardSkeleton bodyHeight={58} />;
   }
-  if (error || forecast.withheldReason) {
+  if (query.error) {
+    return (
+      <Notice
+        icon="alert-circle-outline"
+        tone="neutral"
+        message="The forecast couldn't be loaded."
+        action={{ label: 'Try again', onPress: () => query.refetch() }}
+      />
+    );
+  }
+  if (forecast.withheldReason) {
     return null;
   }
   return (

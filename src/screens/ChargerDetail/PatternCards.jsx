@@ -3,11 +3,11 @@ import { Notice } from '../../components/common/Notice';
 import { QueryErrorNotice } from '../../components/common/QueryNotice';
 import { SectionCard } from '../../components/common/SectionCard';
 import { usePatterns } from '../../hooks/usePatterns';
-import { hasEnoughData, isPatternBuilding } from '../../utils/patterns';
+import { hasEnoughData, isPatternIncomplete } from '../../utils/patterns';
 import { DayCurveCard } from './DayCurveCard';
 import { HeatMapCard } from './HeatMapCard';
 
-function BuildingNotice() {
+function IncompletePatternNotice() {
   return (
     <Notice
       icon="chart-timeline-variant"
@@ -33,13 +33,13 @@ export function PatternCards({ chargerId, current, liveCounts }) {
   if (!hasEnoughData([...patterns.weekdays, ...patterns.heatMap].flat())) {
     return (
       <SectionCard title="Busy times">
-        <BuildingNotice />
+        <IncompletePatternNotice />
       </SectionCard>
     );
   }
   return (
     <>
-      {isPatternBuilding(patterns) && <BuildingNotice />}
+      {isPatternIncomplete(patterns) && <IncompletePatternNotice />}
       <DayCurveCard patterns={patterns} liveCounts={liveCounts} />
       <HeatMapCard patterns={patterns} />
     </>

@@ -27,7 +27,7 @@ export function useMapCamera() {
   const mapRef = useRef(null);
   // Callbacks read the region here, because a new callback would render every marker again.
   const regionRef = useRef(region);
-  const hasCentredRef = useRef(Boolean(localPosition));
+  const hasCenteredRef = useRef(Boolean(localPosition));
 
   const handleRegionChange = useCallback(newRegion => {
     regionRef.current = newRegion;
@@ -36,7 +36,7 @@ export function useMapCamera() {
 
   const moveTo = useCallback(
     (center, zoom = NEIGHBOURHOOD_ZOOM) => {
-      hasCentredRef.current = true;
+      hasCenteredRef.current = true;
       mapRef.current?.animateToRegion(getRegionAround(center, zoom, width));
     },
     [width],
@@ -62,7 +62,7 @@ export function useMapCamera() {
 
   // The first position can arrive after the map has opened.
   useEffect(() => {
-    if (localPosition && !hasCentredRef.current) {
+    if (localPosition && !hasCenteredRef.current) {
       moveTo(localPosition);
     }
   }, [localPosition, moveTo]);

@@ -29,7 +29,7 @@ function FloatingButton(props) {
   return <GlyphButton color={colors.primary} style={style} {...props} />;
 }
 
-export function MapScreen() {
+export function ChargerMapScreen() {
   const { dark, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const { MapView } = useRuntime().adapters;
@@ -73,7 +73,7 @@ export function MapScreen() {
     [selectChargers, expandCluster, revealPin],
   );
 
-  async function centreOnUser() {
+  async function centerOnUser() {
     setHasRequestedLocation(true);
     const userPosition = await dispatch(locateUser());
     if (userPosition && isInSingapore(userPosition)) {
@@ -116,7 +116,7 @@ export function MapScreen() {
             aria-expanded={isLegendOpen}
             onPress={() => setIsLegendOpen(!isLegendOpen)}
           />
-          <FloatingButton icon="crosshairs-gps" label="Show my location" onPress={centreOnUser} />
+          <FloatingButton icon="crosshairs-gps" label="Show my location" onPress={centerOnUser} />
         </View>
         {hasCard && (
           <View style={[styles.card, shadows.floating]}>

@@ -21,7 +21,7 @@ function selectServiceBody(state) {
 
 /** Runs the foreground service during a Notify me request, and background fetch during any alert. */
 export function startBackgroundDelivery({ adapters: { backgroundDelivery }, store }) {
-  function followState(selectValue, start, stop) {
+  function bindToState(selectValue, start, stop) {
     observeState(store, selectValue, value => (value ? start(value) : stop()));
     const initialValue = selectValue(store.getState());
     if (initialValue) {
@@ -29,9 +29,9 @@ export function startBackgroundDelivery({ adapters: { backgroundDelivery }, stor
     }
   }
 
-  followState(selectHasServerAlert, backgroundDelivery.startFetch, backgroundDelivery.stopFetch);
+  bindToState(selectHasServerAlert, backgroundDelivery.startFetch, backgroundDelivery.stopFetch);
   if (backgroundDelivery.hasForegroundService) {
-    followState(
+    bindToState(
       selectServiceBody,
       body => backgroundDelivery.startForegroundService({ title: 'Waiting for a stall', body }),
       backgroundDelivery.stopForegroundService,

@@ -1,16 +1,13 @@
 import { getErrorCode } from '../api/errors';
 import {
   deleteAlertStatus,
-  enableServerAlerts,
+  FAVOURITE_FIELDS_BY_KIND,
   getAlertKey,
   selectCanDeliver,
   selectStatusesByKey,
   setAlertStatus,
 } from '../store/alertsSlice';
-import { selectFavourites, updateFavourite } from '../store/favouritesSlice';
-
-/** The field of a favourite that turns on each kind of subscription. */
-export const FAVOURITE_FIELDS_BY_KIND = { lastFree: 'alertLastFree', price: 'alertPrice' };
+import { selectFavourites } from '../store/favouritesSlice';
 
 // These concern one alert, so they must not fail the whole sync, which would be retried forever.
 const STATUSES_BY_ERROR_CODE = {
@@ -28,13 +25,6 @@ export function listFavouriteAlerts(state) {
       .map(([kind]) => ({ chargerId, kind, current: current ?? undefined })),
   );
 }
-
-/** Also resumes an alert that is paused. */
-export const turnOnFavouriteAlert = (chargerId, kind) => dispatch => {
-  dispatch(enableServerAlerts());
-  dispatch(deleteAlertStatus(getAlertKey({ kind, chargerId })));
-  dispatch(updateFavourite(chargerId, { [FAVOURITE_FIELDS_BY_KIND[kind]]: true }));
-};
 
 async function subscribeAlert(installApi, alert) {
   try {

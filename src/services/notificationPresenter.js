@@ -1,4 +1,4 @@
-import { selectDigest, selectRequests } from '../store/alertsSlice';
+import { FAVOURITE_FIELDS_BY_KIND, selectDigest, selectRequests } from '../store/alertsSlice';
 import { selectIsForeground } from '../store/deviceSlice';
 import { selectRecordsById } from '../store/favouritesSlice';
 import {
@@ -11,7 +11,6 @@ import {
 import { observeState } from '../store/observeState';
 import { APP_URL_PREFIX, getChargerUrl } from '../utils/links';
 import { createTaskQueue } from '../utils/taskQueue';
-import { FAVOURITE_FIELDS_BY_KIND } from './favouriteSubscriptions';
 
 /** The server keeps sending until a sync tells it, which can be long after the user's change. */
 function selectIsTurnedOff(state, { kind, chargerId }) {

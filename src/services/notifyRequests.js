@@ -34,7 +34,7 @@ export function startRequestExpiry({ store }) {
     }
   }
 
-  // Timers stand still while the app is suspended.
+  // Timers do not run while the app is suspended.
   for (const selectValue of [selectActiveRequests, selectIsForeground]) {
     observeState(store, selectValue, scheduleExpiry);
   }

@@ -2,6 +2,10 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { toggleValue } from '../utils/array';
 import { mergeRequestRecords } from '../utils/requestRecords';
 import { selectPermissions } from './deviceSlice';
+import { updateFavourite } from './favouritesSlice';
+
+/** The field of a favourite that turns on each kind of subscription. */
+export const FAVOURITE_FIELDS_BY_KIND = { lastFree: 'alertLastFree', price: 'alertPrice' };
 
 export const getAlertKey = ({ kind, chargerId }) => `${kind}:${chargerId}`;
 
@@ -112,3 +116,10 @@ export const {
 /** While this is false, the favourites' server alerts are paused on this phone. */
 export const selectCanDeliver = state =>
   selectAreAlertsEnabled(state) && selectPermissions(state).notifications === 'granted';
+
+/** Also resumes an alert that is paused. */
+export const enableFavouriteAlert = (chargerId, kind) => dispatch => {
+  dispatch(enableServerAlerts());
+  dispatch(deleteAlertStatus(getAlertKey({ kind, chargerId })));
+  dispatch(updateFavourite(chargerId, { [FAVOURITE_FIELDS_BY_KIND[kind]]: true }));
+};

@@ -1,7 +1,11 @@
 import { act } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/config/constants';
-import { turnOnFavouriteAlert } from '../../src/services/favouriteSubscriptions';
-import { selectRequests, selectStatusesByKey, setDigestEnabled } from '../../src/store/alertsSlice';
+import {
+  enableFavouriteAlert,
+  selectRequests,
+  selectStatusesByKey,
+  setDigestEnabled,
+} from '../../src/store/alertsSlice';
 import { starCharger, unstarCharger, updateFavourite } from '../../src/store/favouritesSlice';
 import { selectBanners } from '../../src/store/inboxSlice';
 import { addAlertRoutes } from '../fakes/fakeAlertRoutes';
@@ -38,7 +42,7 @@ const listRequests = (method, path) =>
 
 async function turnOnPriceAlert() {
   await dispatchAndWait(runtime, starCharger(FUNAN, null));
-  await dispatchAndWait(runtime, turnOnFavouriteAlert(FUNAN.id, 'price'));
+  await dispatchAndWait(runtime, enableFavouriteAlert(FUNAN.id, 'price'));
 }
 
 async function requestDcStall() {
@@ -210,7 +214,7 @@ describe('a favourite alert', () => {
   test('resumed during a sync is created again', async () => {
     alerts.endSubscription(alerts.listActive()[0], 'cancelled');
     await resumeApp();
-    runOnNextSubscriptionPut(() => runtime.store.dispatch(turnOnFavouriteAlert(FUNAN.id, 'price')));
+    runOnNextSubscriptionPut(() => runtime.store.dispatch(enableFavouriteAlert(FUNAN.id, 'price')));
 
     await changeFavourite({ alertLastFree: true });
 

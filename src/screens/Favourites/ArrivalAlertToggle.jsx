@@ -18,7 +18,7 @@ export function ArrivalAlertToggle({ favourite, pauseMessage, requestAlertPermis
     }
   }
 
-  async function turnOn() {
+  async function enableAlert() {
     if (!(await requestAlertPermission('notifications'))) {
       return;
     }
@@ -36,7 +36,7 @@ export function ArrivalAlertToggle({ favourite, pauseMessage, requestAlertPermis
         label="When I arrive nearby"
         isOn={favourite.alertArrival}
         pauseMessage={pauseMessage}
-        onTurnOn={turnOn}
+        onTurnOn={enableAlert}
         onTurnOff={() => setAlert(false)}
       />
       <ConfirmDialog

@@ -1,10 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { ALERT_ICONS } from '../../components/alert/alertIcons';
 import {
+  enableFavouriteAlert,
   FAVOURITE_FIELDS_BY_KIND,
-  turnOnFavouriteAlert,
-} from '../../services/favouriteSubscriptions';
-import { getAlertKey, selectStatusesByKey } from '../../store/alertsSlice';
+  getAlertKey,
+  selectStatusesByKey,
+} from '../../store/alertsSlice';
 import { selectIsConnected } from '../../store/deviceSlice';
 import { updateFavourite } from '../../store/favouritesSlice';
 import { AlertToggle } from './AlertToggle';
@@ -25,9 +26,9 @@ export function ServerAlertToggle({
   const isConnected = useSelector(selectIsConnected);
   const isQueued = favourite[field] && !pauseMessage && !status && !isConnected;
 
-  async function turnOn() {
+  async function enableAlert() {
     if (await requestAlertPermission('notifications')) {
-      dispatch(turnOnFavouriteAlert(chargerId, kind));
+      dispatch(enableFavouriteAlert(chargerId, kind));
     }
   }
 
@@ -38,7 +39,7 @@ export function ServerAlertToggle({
       description={isQueued ? "Starts when you're back online" : description}
       isOn={Boolean(favourite[field])}
       pauseMessage={pauseMessage}
-      onTurnOn={turnOn}
+      onTurnOn={enableAlert}
       onTurnOff={() => dispatch(updateFavourite(chargerId, { [field]: false }))}
     />
   );

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -8,7 +8,8 @@ export function useOpenCharger() {
   return useCallback(
     (chargerId, current) => {
       Keyboard.dismiss();
-      navigation.dispatch(StackActions.push('ChargerDetail', { chargerId, current }));
+      // Without `pop`, a charger that is already open moves to the top, which breaks a native stack.
+      navigation.navigate('ChargerDetail', { chargerId, current }, { pop: true });
     },
     [navigation],
   );

@@ -128,6 +128,20 @@ test('a full charger lists the nearest free alternatives of the chosen current',
   expect(listChargerNames()).toEqual(['Near DC', 'Far DC']);
 });
 
+test('opening a charger that is lower in the stack returns to it', async () => {
+  const liveStatus = buildLiveStatus(2, 4, 2, 2);
+  server.chargers.push(buildMixedCharger({ name: 'Raffles City', liveStatus }));
+  await openFunan();
+  await pressByRole('radio', 'DC');
+  await openCharger('Raffles City');
+  await pressByRole('radio', 'AC');
+  await openCharger('Funan');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Chargers' })).toBeVisible();
+});
+
 test('a removed charger says that it is no longer listed', async () => {
   await openFunan({ removed: true });
 

@@ -48,8 +48,9 @@ export function getLowestRate({ minAcPrice, minDcPrice }, current) {
   );
 }
 
+/** Returns 0 if the charger lists no connector of `current`. */
 export const getMaxPowerKw = (charger, current) =>
-  Math.max(...filterByCurrent(charger.connectors, current).map(connector => connector.powerKw));
+  Math.max(0, ...filterByCurrent(charger.connectors, current).map(connector => connector.powerKw));
 
 export const getStreetAddress = ({ address }) => address.replace(/, Singapore \d{6}$/, '');
 

@@ -74,6 +74,14 @@ describe('rows', () => {
     expect(screen.getByText('No data')).toBeVisible();
   });
 
+  test('omit the power of a charger whose connectors all moved to another', async () => {
+    server.chargers = [buildCharger({ connectors: [], liveStatus: buildLiveStatus(0, 0) })];
+
+    await renderApp();
+
+    expect(screen.getByText('AC')).toBeVisible();
+  });
+
   test('turn stale after 15 minutes on an open screen', async () => {
     await renderApp();
 

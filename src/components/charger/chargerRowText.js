@@ -14,12 +14,13 @@ const describeCounts = ({ free, total }) =>
 
 function getPowerTag(charger, current) {
   const tagCurrent = current ?? (charger.hasDC ? 'DC' : 'AC');
+  const powerKw = getMaxPowerKw(charger, tagCurrent);
   const { dcFree, dcTotal } = charger.liveStatus;
   // The tile counts both currents, and one is often free while the other is full.
   const hasDcCount = !current && dcTotal > 0 && hasBothCurrents(charger);
   return {
     label: joinDetails(
-      `${tagCurrent} ${getMaxPowerKw(charger, tagCurrent)} kW`,
+      powerKw > 0 ? `${tagCurrent} ${powerKw} kW` : tagCurrent,
       hasDcCount && `${dcFree}/${dcTotal} free`,
     ),
     tone: tagCurrent === 'DC' ? 'primary' : 'neutral',

@@ -90,8 +90,26 @@ test('the panel says that the data is simulated', async ({ page, backend }) => {
   await expect(page.getByText('Simulated data')).toBeVisible();
 });
 
+test('the panel moves the phone of a list that is sorted by distance', async ({
+  page,
+  backend,
+  server,
+}) => {
+  const [charger] = await server.listChargers();
+  const phone = page.frameLocator('iframe[title="Phone"]');
+  await openPanel(page, backend);
+  await phone.getByRole('radio', { name: 'Near me' }).click();
+  await phone.getByRole('button', { name: 'Allow', exact: true }).click();
+  await phone.getByRole('radio', { name: 'Near me', checked: true }).waitFor();
+
+  await page.getByLabel('Charger to change').fill(charger.id);
+  await page.getByRole('button', { name: 'Move the phone here' }).click();
+
+  await expect(phone.getByRole('button', { name: ', 0 m, ' }).first()).toBeVisible();
+});
+
 test('the panel sets a free count', async ({ page, backend, server }) => {
-  const charger = (await server.listChargers()).find(({ liveStatus }) => liveStatus.total > 2);
+  const charger = (await server.listChargers()).find(({ connectorCount }) => connectorCount > 2);
   await server.setFreeCount(charger.id, 0);
   await server.poll();
   await openPanel(page, backend);

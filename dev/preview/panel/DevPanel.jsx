@@ -20,6 +20,12 @@ export function DevPanel() {
     return () => frame.removeEventListener('launch', handleLaunch);
   }, []);
 
+  // The app reads its position when it returns to the foreground.
+  async function movePhone(position) {
+    await simulator.setPosition(position);
+    simulator.resumeApp();
+  }
+
   return (
     <main>
       <iframe ref={frameRef} title="Phone" src={location.pathname} />
@@ -30,13 +36,13 @@ export function DevPanel() {
         </header>
         <div className="sections">
           <div>
-            <FeedSection simulator={simulator} />
+            <FeedSection onMovePhone={simulator && movePhone} />
             {serverState && <ServerSection serverState={serverState} />}
             <MailSection />
           </div>
           {simulator && (
             <div>
-              <PhoneSection simulator={simulator} />
+              <PhoneSection simulator={simulator} onMovePhone={movePhone} />
               <NotificationSection simulator={simulator} />
             </div>
           )}

@@ -23,7 +23,7 @@ function NumberForm({ label, step, onSubmit }) {
   );
 }
 
-function ChargerControls({ charger, onOverride, onVisit }) {
+function ChargerControls({ charger, onOverride, onMovePhone }) {
   const { id, liveStatus, lat, lng } = charger;
   const currents = [...new Set(charger.connectors.map(connector => connector.current))].sort();
   return (
@@ -52,12 +52,14 @@ function ChargerControls({ charger, onOverride, onVisit }) {
           onSubmit={price => onOverride(() => control.setRate(id, current, price))}
         />
       ))}
-      <button onClick={() => onVisit({ lat, lng })}>Move the phone here</button>
+      {onMovePhone && (
+        <button onClick={() => onMovePhone({ lat, lng })}>Move the phone here</button>
+      )}
     </>
   );
 }
 
-export function FeedSection({ simulator }) {
+export function FeedSection({ onMovePhone }) {
   const chargers = useChargers();
   const command = useCommand();
   const [query, setQuery] = useState('');
@@ -98,7 +100,7 @@ export function FeedSection({ simulator }) {
           key={charger.id}
           charger={charger}
           onOverride={applyOverride}
-          onVisit={position => simulator?.setPosition(position)}
+          onMovePhone={onMovePhone}
         />
       )}
     </Section>

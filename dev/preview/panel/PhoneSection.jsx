@@ -55,7 +55,7 @@ function PositionFields({ position, onChange }) {
   );
 }
 
-export function PhoneSection({ simulator }) {
+export function PhoneSection({ simulator, onMovePhone }) {
   const { settings, permissions } = useSyncExternalStore(simulator.subscribe, simulator.getState);
 
   async function setPermission(name, status) {
@@ -81,7 +81,7 @@ export function PhoneSection({ simulator }) {
           value={settings.isCloudAvailable}
           onChange={simulator.setCloudAvailable}
         />
-        <PositionFields position={settings.position} onChange={simulator.setPosition} />
+        <PositionFields position={settings.position} onChange={onMovePhone} />
         <div className="actions">
           <button onClick={() => location.assign('/')}>Restart app</button>
           <button onClick={reinstallApp}>Reinstall</button>

@@ -2,10 +2,9 @@ import {
   findCharger,
   getChargerRows,
   getRetryButton,
-  hasBothCurrents,
   listRowLabels,
-  MINUTE_MS,
   openChargerList,
+  restartWithApiFault,
 } from './support/chargers.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
@@ -14,19 +13,13 @@ const OFFLINE_BANNER = /^Offline, updated .*\d\d:\d\d$/;
 // Tall enough for FlashList to render every row of a filtered list.
 const TALL_VIEWPORT = { width: 390, height: 8000 };
 
+const hasAcAndDcRates = ({ minAcPrice, minDcPrice }) => minAcPrice !== null && minDcPrice !== null;
+
 const getSquaredDistance = ({ lat, lng }) => (lat - POSITION.lat) ** 2 + (lng - POSITION.lng) ** 2;
 
 async function listRowNames(page, chargers) {
   const labels = await listRowLabels(page);
   return labels.map(label => chargers.find(({ name }) => label.startsWith(`${name}, `)).name);
-}
-
-/** Restarts the app once its cached list is old enough to be fetched again, and fails that fetch. */
-async function restartWithApiFault(device, server, mode) {
-  await server.setApiFault(mode);
-  await device.advanceClock(2 * MINUTE_MS);
-  await device.open();
-  await getRetryButton(device.page).waitFor();
 }
 
 test('acceptance 1: a fresh install lists every charger without sign-in', async ({
@@ -120,8 +113,9 @@ test('acceptance 10: an offline restart shows the cached list with a banner', as
   device,
 }) => {
   await openChargerList(device);
-  const [expectedLabel] = await listRowLabels(device.page);
   await device.setOnline(false);
+  await device.page.getByText(OFFLINE_BANNER).waitFor();
+  const [expectedLabel] = await listRowLabels(device.page);
 
   await openChargerList(device);
 
@@ -176,7 +170,7 @@ test('a filter chosen in the sheet survives a restart', async ({ device, server 
 
 test('with DC only, Charger detail opens on DC', async ({ device, server }) => {
   const { page } = device;
-  const charger = await findCharger(server, hasBothCurrents);
+  const charger = await findCharger(server, hasAcAndDcRates);
   await openChargerList(device);
   await page.getByRole('checkbox', { name: 'DC only' }).click();
   await page.getByRole('searchbox').fill(charger.address);

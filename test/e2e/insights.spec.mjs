@@ -12,6 +12,9 @@ const THREE_HOURS = String.raw`\d\d:00, \d\d:00 and \d\d:00`;
 const hasSteadyRate = ({ operator, hasDC, minAcPrice }) =>
   operator === 'SP Mobility' && !hasDC && minAcPrice !== null;
 
+/** It has 8 weeks of samples, and is the same charger whenever the test runs. */
+const getBiggestSite = async server => (await server.getJson('/network')).biggestSites[0];
+
 /** The chargers with a DC rate, of the district that has the most of them. */
 function listDcChargersOfLargestDistrict(chargers) {
   const dcChargers = chargers.filter(charger => charger.minDcPrice !== null);
@@ -24,9 +27,9 @@ test('acceptance 5: a charger with 8 weeks of samples shows both charts with thr
   device,
   server,
 }) => {
-  const { busiest } = await server.getJson('/network');
+  const charger = await getBiggestSite(server);
 
-  await openChargerDetail(device, busiest[0]);
+  await openChargerDetail(device, charger);
 
   await expect(device.page.getByRole('img', { name: /^Typical use through/ })).toBeVisible();
   await expect(device.page.getByText(new RegExp(`Quietest today at ${THREE_HOURS}`))).toBeVisible();
@@ -70,21 +73,20 @@ test('acceptance 8: a rate that changes from 0.60 to 0.65 shows in Network', asy
   await server.setRate(charger.id, 'AC', 0.65);
   await server.poll();
 
-  await expect(
-    device.page.getByLabel(`${charger.name}, AC · today, up from $0.600 to $0.650`),
-  ).toBeVisible();
+  const rows = device.page.getByLabel(`${charger.name}, AC · `);
+  await expect(rows.and(device.page.getByLabel('up from $0.600 to $0.650'))).toBeVisible();
 });
 
 test.describe('on a phone set to Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 
   test('the day curve is for the weekday and time in Singapore', async ({ device, server }) => {
-    const { busiest } = await server.getJson('/network');
-    const { weekdays } = await server.getJson(`/chargers/${busiest[0].id}/patterns`);
+    const charger = await getBiggestSite(server);
+    const { weekdays } = await server.getJson(`/chargers/${charger.id}/patterns`);
     // Monday 15:00 in Los Angeles is Tuesday 07:00 in Singapore: weekday 2, bucket 14.
     await device.page.clock.setSystemTime(new Date('2099-01-05T23:00:00Z'));
 
-    await openChargerDetail(device, busiest[0]);
+    await openChargerDetail(device, charger);
 
     await expect(device.page.getByText('A typical Tuesday')).toBeVisible();
     await expect(

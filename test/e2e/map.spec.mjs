@@ -10,8 +10,7 @@ import { getMarkers, openMapAt, openTab } from './support/map.mjs';
 
 const TALL_VIEWPORT = { width: 390, height: 12_000 };
 
-const isSimpleSite = ({ hasDC, connectorCount, liveStatus }) =>
-  !hasDC && connectorCount === 3 && liveStatus.total === 3;
+const isSimpleSite = ({ hasDC, connectorCount }) => !hasDC && connectorCount === 3;
 
 /** The sum of pins and cluster sizes. */
 async function countChargersOnMap(page) {
@@ -113,7 +112,13 @@ test('updates resume after the server restarts', async ({ device, server }) => {
 
 test('a refresh keeps the scroll position of the list', async ({ device, server }) => {
   const { page } = device;
-  const charger = await findFullCharger(server);
+  // Simulated sessions also start between the two polls, and could offset the change of one charger.
+  const chargers = (await server.listChargers()).filter(isSimpleSite).slice(0, 5);
+  const publishFreeCounts = async freeCount => {
+    await Promise.all(chargers.map(({ id }) => server.setFreeCount(id, freeCount)));
+    await server.poll();
+  };
+  await publishFreeCounts(0);
   await openChargerList(device);
   await page.getByRole('radio', { name: 'Free now' }).click();
   const scroller = page.locator('div').filter({ has: getChargerRows(page) });
@@ -125,7 +130,7 @@ test('a refresh keeps the scroll position of the list', async ({ device, server 
   const subtitle = page.getByText(/have a free stall/);
   const previousSubtitle = await subtitle.textContent();
 
-  await publishFreeCount(server, charger, 2);
+  await publishFreeCounts(2);
 
   await expect(subtitle).not.toHaveText(previousSubtitle);
   expect(await getScrollOffset()).toBe(600);

@@ -1,4 +1,10 @@
-import { findCharger, getRetryButton, MINUTE_MS, openChargerList } from '../support/chargers.mjs';
+import {
+  findCharger,
+  getRetryButton,
+  MINUTE_MS,
+  openChargerList,
+  restartWithApiFault,
+} from '../support/chargers.mjs';
 import { defineScene } from '../support/scene.mjs';
 
 async function sortByDistance(device, permissionStatus) {
@@ -68,10 +74,24 @@ defineScene('chargers-error', async ({ device, server }) => {
 
 defineScene('chargers-error-cached', async ({ device, server }) => {
   await openChargerList(device);
-  await server.setApiFault('error');
-  await device.advanceClock(2 * MINUTE_MS);
+  await restartWithApiFault(device, server, 'error');
+});
+
+defineScene('chargers-timeout-cached', async ({ device, server }) => {
+  await openChargerList(device);
+  await restartWithApiFault(device, server, 'delay');
+});
+
+defineScene('chargers-crash', async ({ device, server }) => {
+  const list = await server.getJson('/chargers');
+  const invalidChargers = list.chargers.map(charger => ({ ...charger, liveStatus: null }));
+  await device.page.route('**/api/*/chargers', route =>
+    route.fulfill({ json: { ...list, chargers: invalidChargers } }),
+  );
+  // React logs the error that the boundary catches, which would fail the scene.
+  await device.page.addInitScript(() => (console.error = () => {}));
   await device.open();
-  await getRetryButton(device.page).waitFor();
+  await device.page.getByText('Something went wrong').waitFor();
 });
 
 defineScene('chargers-offline', async ({ device }) => {

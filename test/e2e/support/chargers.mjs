@@ -35,3 +35,11 @@ export async function openChargerDetail(device, charger) {
   await device.open(`/chargers/${charger.id}`);
   await device.page.getByRole('heading', { name: 'Connectors' }).waitFor();
 }
+
+/** Restarts the app once its cached list is old enough to be fetched again, and fails that fetch. */
+export async function restartWithApiFault(device, server, mode) {
+  await server.setApiFault(mode);
+  await device.advanceClock(2 * MINUTE_MS);
+  await device.open();
+  await getRetryButton(device.page).waitFor();
+}

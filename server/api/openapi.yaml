@@ -530,6 +530,10 @@ components:
         chargerId: { type: string }
         kind: { $ref: '#/components/schemas/SubscriptionKind' }
         current: { $ref: '#/components/schemas/Current' }
+        expiresAt:
+          type: string
+          format: date-time
+          description: Shortens the 12 hours of a new notifyFree subscription, to restore a lost one. Ignored otherwise.
     Subscription:
       type: object
       required: [id, chargerId, chargerName, kind, state, createdAt]

@@ -58,6 +58,8 @@ type Request struct {
 	ChargerID string
 	Kind      Kind
 	Current   charger.Current
+	// ExpiresAt, if not nil, shortens the lifetime of a new KindNotifyFree subscription. No other kind expires.
+	ExpiresAt *time.Time
 }
 
 // Subscription is a stored request.
@@ -67,7 +69,6 @@ type Subscription struct {
 	ChargerName string `gorm:"->"`
 	State       State
 	CreatedAt   time.Time
-	ExpiresAt   *time.Time
 	EndedAt     *time.Time
 	LastFiredAt *time.Time
 }
@@ -136,14 +137,23 @@ func upsertSubscription(tx *gorm.DB, request Request, now time.Time) (Subscripti
 	}
 
 	subscription := Subscription{ID: uuid.New(), Request: request, State: StateActive, CreatedAt: now}
-	if request.Kind == KindNotifyFree {
-		subscription.ExpiresAt = new(now.Add(notifyFreeLifetime))
-	}
+	subscription.ExpiresAt = getExpiryTime(request, now)
 	if len(previous) == 1 {
 		// The cooldown belongs to the install and charger, so subscribing again does not reset it.
 		subscription.LastFiredAt = previous[0].LastFiredAt
 	}
 	return subscription, insertSubscription(tx, subscription)
+}
+
+func getExpiryTime(request Request, now time.Time) *time.Time {
+	if request.Kind != KindNotifyFree {
+		return nil
+	}
+	latestExpiresAt := now.Add(notifyFreeLifetime)
+	if request.ExpiresAt != nil && request.ExpiresAt.Before(latestExpiresAt) {
+		return request.ExpiresAt
+	}
+	return &latestExpiresAt
 }
 
 func insertSubscription(tx *gorm.DB, subscription Subscription) error {

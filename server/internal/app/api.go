@@ -40,16 +40,17 @@ func (a *App) newAPIService(ctx context.Context, digests *digest.Service) (*apiS
 	})
 	service := &apiService{hub: hub, listener: listener}
 	service.server, err = httpapi.NewServer(httpapi.Dependencies{
-		DB:             a.db,
-		Clock:          a.options.Clock,
-		Logger:         a.options.Logger,
-		Metrics:        a.metrics,
-		Snapshots:      snapshots,
-		Tokens:         device.NewTokenIssuer(a.settings.JWTSecret, a.options.Clock),
-		Hub:            hub,
-		Digests:        digests,
-		TrustedProxies: a.settings.TrustedProxies,
-		Middleware:     a.options.Middleware,
+		DB:                   a.db,
+		Clock:                a.options.Clock,
+		Logger:               a.options.Logger,
+		Metrics:              a.metrics,
+		Snapshots:            snapshots,
+		Tokens:               device.NewTokenIssuer(a.settings.JWTSecret, a.options.Clock),
+		Hub:                  hub,
+		Digests:              digests,
+		TrustedProxies:       a.settings.TrustedProxies,
+		MaxSocketsPerAddress: a.settings.MaxSocketsPerAddress,
+		Middleware:           a.options.Middleware,
 	})
 	if err != nil {
 		service.close()

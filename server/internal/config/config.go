@@ -42,6 +42,8 @@ type Config struct {
 	JWTSecret      string    `env:"JWT_SECRET"`
 	TrustedProxies ProxyList `env:"TRUSTED_PROXIES"`
 	MaxSocketCount int       `env:"MAX_SOCKET_COUNT" envDefault:"10000"`
+	// A phone opens up to two sockets, and hundreds of phones can share a carrier's address.
+	MaxSocketsPerAddress int `env:"MAX_SOCKETS_PER_ADDRESS" envDefault:"1000"`
 
 	LTAAccountKey string `env:"LTA_ACCOUNT_KEY"`
 	// LTABatchURL is empty for DataMall's own endpoint.

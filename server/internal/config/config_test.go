@@ -52,6 +52,7 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 		{"HTTP_ADDR", "8080", `HTTP_ADDR must be host:port, got "8080"`},
 		{"METRICS_ADDR", "localhost", "METRICS_ADDR must be host:port"},
 		{"REDIS_URL", "127.0.0.1:6379", "REDIS_URL must be a URL"},
+		{"MAX_SOCKETS_PER_ADDRESS", "0", "MAX_SOCKETS_PER_ADDRESS must be positive"},
 		{"MAX_SOCKET_COUNT", "0", "MAX_SOCKET_COUNT must be positive"},
 		{"TRUSTED_PROXIES", "10.0.0.0/8,nginx", `TRUSTED_PROXIES must list IP addresses or CIDR ranges, got "nginx"`},
 		{"LTA_BATCH_URL", "EVCBatch", "LTA_BATCH_URL must be a URL"},

@@ -40,6 +40,9 @@ func (c Config) validateAPI() error {
 	if c.MaxSocketCount < 1 {
 		problems = append(problems, fmt.Errorf("MAX_SOCKET_COUNT must be positive, got %d", c.MaxSocketCount))
 	}
+	if c.MaxSocketsPerAddress < 1 {
+		problems = append(problems, fmt.Errorf("MAX_SOCKETS_PER_ADDRESS must be positive, got %d", c.MaxSocketsPerAddress))
+	}
 	return errors.Join(problems...)
 }
 

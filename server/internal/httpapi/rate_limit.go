@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"crypto/sha256"
+	"encoding/json"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
@@ -20,28 +21,45 @@ const (
 	maxWritesPerToken = 300
 )
 
+// The quota per mailbox does not stop one client from mailing many strangers.
+const maxEmailsPerAddressPerHour = 60
+
 func (s *Server) useRateLimits() {
-	s.router.Use(newRateLimiter("writes per address", maxWritesPerAddress, s.getClientAddress, isRead))
-	s.router.Use(newRateLimiter("writes per access token", maxWritesPerToken, hashAuthorization, func(c *fiber.Ctx) bool {
-		return isRead(c) || c.Get(fiber.HeaderAuthorization) == ""
-	}))
-	s.router.Post("/devices", newRateLimiter("registrations per address", maxRegistrationsPerAddress, s.getClientAddress, nil))
+	s.router.Use(newRateLimiter("writes per address per minute", maxWritesPerAddress, time.Minute, s.getClientAddress, isRead))
+	s.router.Use(newRateLimiter("writes per access token per minute", maxWritesPerToken, time.Minute, hashAuthorization, isReadOrAnonymous))
+	s.router.Post("/devices",
+		newRateLimiter("registrations per address per minute", maxRegistrationsPerAddress, time.Minute, s.getClientAddress, nil))
+	s.router.Put("/digest",
+		newRateLimiter("email submissions per address per hour", maxEmailsPerAddressPerHour, time.Hour, s.getClientAddress, hasNoEmail))
 }
 
-func newRateLimiter(description string, maxCount int, getKey func(*fiber.Ctx) string, isExempt func(*fiber.Ctx) bool) fiber.Handler {
+func newRateLimiter(
+	description string, maxCount int, window time.Duration, getKey func(*fiber.Ctx) string, isExempt func(*fiber.Ctx) bool,
+) fiber.Handler {
 	return limiter.New(limiter.Config{
 		Next:         isExempt,
 		Max:          maxCount,
-		Expiration:   time.Minute,
+		Expiration:   window,
 		KeyGenerator: getKey,
 		LimitReached: func(*fiber.Ctx) error {
-			return newError(fiber.StatusTooManyRequests, oapi.ErrorCodeRateLimited, "exceeded %d %s per minute", maxCount, description)
+			return newError(fiber.StatusTooManyRequests, oapi.ErrorCodeRateLimited, "exceeded %d %s", maxCount, description)
 		},
 	})
 }
 
 func isRead(c *fiber.Ctx) bool {
 	return fiber.IsMethodSafe(c.Method())
+}
+
+func isReadOrAnonymous(c *fiber.Ctx) bool {
+	return isRead(c) || c.Get(fiber.HeaderAuthorization) == ""
+}
+
+func hasNoEmail(c *fiber.Ctx) bool {
+	var body struct{ Email string }
+	// The handler refuses a malformed body.
+	_ = json.Unmarshal(c.BodyRaw(), &body)
+	return body.Email == ""
 }
 
 func hashAuthorization(c *fiber.Ctx) string {

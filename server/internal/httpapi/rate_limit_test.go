@@ -68,6 +68,27 @@ func TestWritesOfAllTokensCountAgainstTheirAddress(t *testing.T) {
 	assert.Equal(t, http.StatusTooManyRequests, api.Send(buildWrite("unused")).StatusCode)
 }
 
+// buildDigestWrite has no access token, so it counts against the limit but sends no mail.
+func buildDigestWrite(email string) testenv.Request {
+	return testenv.Request{Method: http.MethodPut, Path: "/digest", Body: oapi.DigestRequest{Topics: []oapi.DigestTopic{}, Email: &email}}
+}
+
+func TestEmailSubmissionAboveTheLimitIsRefusedForAnyMailbox(t *testing.T) {
+	api := startAPI(t)
+	api.exhaustLimit(t, maxEmailsPerAddressPerHour, buildDigestWrite("first@example.com"))
+
+	response := api.Send(buildDigestWrite("second@example.com"))
+
+	requireError(t, response, http.StatusTooManyRequests, oapi.ErrorCodeRateLimited)
+}
+
+func TestEmailLimitDoesNotBlockRemovingAnEmail(t *testing.T) {
+	api := startAPI(t)
+	api.exhaustLimit(t, maxEmailsPerAddressPerHour, buildDigestWrite("first@example.com"))
+
+	assert.Equal(t, http.StatusUnauthorized, api.Send(buildDigestWrite("")).StatusCode)
+}
+
 func TestForwardedForIsIgnoredWithoutATrustedProxy(t *testing.T) {
 	api := startAPI(t)
 	api.exhaustLimit(t, maxRegistrationsPerAddress, buildForwardedRegistration("192.0.2.1"))

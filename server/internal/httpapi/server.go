@@ -44,6 +44,8 @@ type Dependencies struct {
 	Digests   *digest.Service
 	// TrustedProxies are the only peers whose X-Forwarded-For header is read.
 	TrustedProxies []netip.Prefix
+	// MaxSocketsPerAddress stops one client from taking all of the hub's sockets.
+	MaxSocketsPerAddress int
 	// Middleware, if not nil, runs before every route.
 	Middleware fiber.Handler
 }
@@ -52,6 +54,7 @@ type Dependencies struct {
 type Server struct {
 	Dependencies
 	router        *fiber.App
+	socketCounter socketCounter
 	schemas       openapi3.Schemas
 	nationalCache forecast.NationalCache
 }

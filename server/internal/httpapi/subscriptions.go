@@ -41,7 +41,13 @@ func (s *Server) PutSubscription(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	request := alert.Request{InstallID: install.InstallID, ChargerID: body.ChargerID, Kind: alert.Kind(body.Kind), Current: current}
+	request := alert.Request{
+		InstallID: install.InstallID,
+		ChargerID: body.ChargerID,
+		Kind:      alert.Kind(body.Kind),
+		Current:   current,
+		ExpiresAt: body.ExpiresAt,
+	}
 	subscription, err := alert.PutSubscription(c.UserContext(), s.DB, request, s.Clock.Now())
 	if err != nil {
 		return convertSubscriptionError(err)

@@ -45,6 +45,32 @@ func TestPutSubscriptionReturnsTheActiveSubscription(t *testing.T) {
 	assert.WithinDuration(t, api.clock.Now().Add(12*time.Hour), *subscription.ExpiresAt, 0)
 }
 
+func TestRequestedExpiryCanOnlyShortenANotifyFreeSubscription(t *testing.T) {
+	api := startAPI(t)
+	api.collectSites(t, 0, freedSite)
+	for requestedLifetime, expectedLifetime := range map[time.Duration]time.Duration{time.Hour: time.Hour, 13 * time.Hour: 12 * time.Hour} {
+		install := api.createInstall(t)
+
+		install.sendRequest(http.MethodPut, "/subscriptions", oapi.SubscriptionRequest{
+			ChargerID: "100001-sp-mobility", Kind: "notifyFree", Current: new(oapi.Current("DC")), ExpiresAt: new(api.clock.Now().Add(requestedLifetime)),
+		})
+
+		assert.WithinDuration(t, api.clock.Now().Add(expectedLifetime), *install.listSubscriptions()[0].ExpiresAt, 0)
+	}
+}
+
+func TestRequestedExpiryDoesNotApplyToAFavouriteAlert(t *testing.T) {
+	api := startAPI(t)
+	api.collectSites(t, 0, freedSite)
+	install := api.createInstall(t)
+
+	install.sendRequest(http.MethodPut, "/subscriptions", oapi.SubscriptionRequest{
+		ChargerID: "100001-sp-mobility", Kind: "price", ExpiresAt: new(api.clock.Now().Add(time.Hour)),
+	})
+
+	assert.Nil(t, install.listSubscriptions()[0].ExpiresAt)
+}
+
 func TestPutSubscriptionRefusals(t *testing.T) {
 	api := startAPI(t)
 	api.collectSites(t, 0, freedSite)

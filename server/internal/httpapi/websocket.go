@@ -18,9 +18,18 @@ func (s *Server) OpenWebSocket(c *fiber.Ctx) error {
 	if err := s.Hub.CheckCapacity(); err != nil {
 		return newError(fiber.StatusServiceUnavailable, oapi.ErrorCodeUnavailable, "%s", err)
 	}
+	address := s.getClientAddress(c)
+	if s.socketCounter.getCount(address) >= s.MaxSocketsPerAddress {
+		return newError(fiber.StatusTooManyRequests, oapi.ErrorCodeRateLimited, "the limit of %d open sockets per address is reached", s.MaxSocketsPerAddress)
+	}
 	// The request's context ends when this handler returns, which is before the socket starts.
 	ctx := context.WithoutCancel(c.UserContext())
-	serveSocket := func(connection *websocket.Conn) { s.Hub.ServeSocket(ctx, connection.Conn, s.authenticateSocket) }
+	serveSocket := func(connection *websocket.Conn) {
+		// Counted after the upgrade, because a failed upgrade runs no code that could release the count.
+		s.socketCounter.addCount(address, 1)
+		defer s.socketCounter.addCount(address, -1)
+		s.Hub.ServeSocket(ctx, connection.Conn, s.authenticateSocket)
+	}
 	return websocket.New(serveSocket, websocket.Config{RecoverHandler: s.recoverSocketPanic})(c)
 }
 

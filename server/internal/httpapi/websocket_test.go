@@ -14,9 +14,10 @@ import (
 	"kosong/internal/testenv"
 )
 
-func startAPIWithHub(t *testing.T, maxSocketCount int) *testAPI {
+func startAPIWithHub(t *testing.T, maxSocketCount int, configure ...func(*Dependencies)) *testAPI {
 	t.Helper()
-	api := startAPI(t, func(dependencies *Dependencies) {
+	startHub := func(dependencies *Dependencies) {
+		dependencies.MaxSocketsPerAddress = maxSocketCount
 		dependencies.Hub = push.StartHub(t.Context(), push.HubDependencies{
 			Redis:          testenv.StartRedis(t).Client,
 			Clock:          dependencies.Clock,
@@ -24,7 +25,8 @@ func startAPIWithHub(t *testing.T, maxSocketCount int) *testAPI {
 			MaxSocketCount: maxSocketCount,
 			OnSnapshot:     dependencies.Snapshots.Refresh,
 		})
-	})
+	}
+	api := startAPI(t, append([]func(*Dependencies){startHub}, configure...)...)
 	t.Cleanup(api.server.Hub.Close)
 	return api
 }
@@ -74,6 +76,37 @@ func TestSocketOverTheLimitGets503(t *testing.T) {
 	message := requireError(t, api.Get("/websocket"), http.StatusServiceUnavailable, oapi.ErrorCodeUnavailable)
 
 	assert.Contains(t, message, "limit of 1 open sockets")
+}
+
+// startAPIWithFullAddress returns an API on which the loopback address has its one permitted socket open.
+func startAPIWithFullAddress(t *testing.T) (*testAPI, *testenv.Socket) {
+	t.Helper()
+	api := startAPIWithHub(t, 2, trustLoopbackProxy, func(dependencies *Dependencies) { dependencies.MaxSocketsPerAddress = 1 })
+	return api, api.OpenSocket(api.createInstall(t).accessToken)
+}
+
+func TestSocketOverTheLimitOfItsAddressGets429(t *testing.T) {
+	api, _ := startAPIWithFullAddress(t)
+
+	message := requireError(t, api.Get("/websocket"), http.StatusTooManyRequests, oapi.ErrorCodeRateLimited)
+
+	assert.Contains(t, message, "limit of 1 open sockets per address")
+}
+
+func TestSocketLimitOfOneAddressSparesAnother(t *testing.T) {
+	api, _ := startAPIWithFullAddress(t)
+
+	response := api.Send(testenv.Request{Method: http.MethodGet, Path: "/websocket", Header: map[string]string{"X-Forwarded-For": "192.0.2.1"}})
+
+	assert.Equal(t, http.StatusUpgradeRequired, response.StatusCode)
+}
+
+func TestClosedSocketNoLongerCountsAgainstItsAddress(t *testing.T) {
+	api, socket := startAPIWithFullAddress(t)
+
+	require.NoError(t, socket.Close())
+
+	testenv.WaitUntil(t, "the address may open a socket", func() bool { return api.Get("/websocket").StatusCode == http.StatusUpgradeRequired })
 }
 
 func TestPlainRequestToTheSocketRouteGets426(t *testing.T) {

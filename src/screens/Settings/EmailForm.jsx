@@ -36,7 +36,7 @@ const FORM_OPTIONS = {
 
 const MESSAGES_BY_ERROR_CODE = {
   invalid_request: "Mail can't be sent to that address. Check it and try again.",
-  rate_limited: 'Too many links were sent to that address. Try again tomorrow.',
+  rate_limited: 'Too many confirmation links were sent. Try again tomorrow.',
 };
 
 /** Asks before the screen is left with an address that is typed but not saved. */

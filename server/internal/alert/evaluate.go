@@ -16,15 +16,15 @@ import (
 // tx is the snapshot's READ COMMITTED transaction. Call it last: it blocks subscription changes until tx ends.
 func EvaluateSnapshot(
 	ctx context.Context, tx *gorm.DB, snapshot charger.SnapshotTransition, announcements []price.Announcement, now time.Time,
-) (notificationCount int, err error) {
+) error {
 	tx = tx.WithContext(ctx)
 	events := detectEvents(snapshot, announcements)
 	if err := blockSubscriptionChanges(tx); err != nil {
-		return 0, err
+		return err
 	}
 	subscriptions, err := listTriggeredSubscriptions(tx, events)
 	if err != nil {
-		return 0, err
+		return err
 	}
 
 	var entries []OutboxEntry
@@ -45,13 +45,13 @@ func EvaluateSnapshot(
 
 	err = tx.Exec("UPDATE subscriptions SET state = 'fired', ended_at = $1 WHERE id = ANY($2)", now, firedIDs[KindNotifyFree]).Error
 	if err != nil {
-		return 0, fmt.Errorf("mark subscriptions fired: %w", err)
+		return fmt.Errorf("mark subscriptions fired: %w", err)
 	}
 	err = tx.Exec("UPDATE subscriptions SET last_fired_at = $1 WHERE id = ANY($2)", now, firedIDs[KindLastFree]).Error
 	if err != nil {
-		return 0, fmt.Errorf("start cooldowns: %w", err)
+		return fmt.Errorf("start cooldowns: %w", err)
 	}
-	return len(entries), InsertNotifications(ctx, tx, entries, now)
+	return InsertNotifications(ctx, tx, entries, now)
 }
 
 // listTriggeredSubscriptions also locks their installs against deletion, which would fail the outbox's foreign key.

@@ -50,7 +50,9 @@ func TestPutSetsTheCurrentOfTheActiveSubscription(t *testing.T) {
 	assert.Equal(t, updated, f.listSubscriptions()[0])
 }
 
-func TestLimitCountsOnlyActiveSubscriptionsAndAllowsUpdates(t *testing.T) {
+// newFixtureAtLimit returns an install with the maximum of price subscriptions, one of them for the fixture's charger.
+func newFixtureAtLimit(t *testing.T) *fixture {
+	t.Helper()
 	f := newFixture(t, site{AC: "0"})
 	var sites []site
 	for index := range alert.MaxSubscriptionCount {
@@ -62,14 +64,32 @@ func TestLimitCountsOnlyActiveSubscriptionsAndAllowsUpdates(t *testing.T) {
 			require.NoError(t, err)
 		}
 	}
+	return f
+}
 
-	_, errAtLimit := f.tryPutSubscription(alert.KindLastFree, charger.CurrentAll)
-	updated := f.putSubscription(alert.KindPrice, charger.CurrentAC)
-	f.cancelSubscription(updated.ID)
-	_, errAfterCancel := f.tryPutSubscription(alert.KindLastFree, charger.CurrentAll)
+func TestSubscriptionOverTheLimitIsRefused(t *testing.T) {
+	f := newFixtureAtLimit(t)
 
-	require.ErrorIs(t, errAtLimit, alert.ErrSubscriptionLimit)
-	require.NoError(t, errAfterCancel)
+	_, err := f.tryPutSubscription(alert.KindLastFree, charger.CurrentAll)
+
+	require.ErrorIs(t, err, alert.ErrSubscriptionLimit)
+}
+
+func TestSubscriptionCanBeUpdatedAtTheLimit(t *testing.T) {
+	f := newFixtureAtLimit(t)
+
+	_, err := f.tryPutSubscription(alert.KindPrice, charger.CurrentAC)
+
+	require.NoError(t, err)
+}
+
+func TestCancelledSubscriptionDoesNotCountAgainstTheLimit(t *testing.T) {
+	f := newFixtureAtLimit(t)
+	f.cancelSubscription(f.putSubscription(alert.KindPrice, charger.CurrentAll).ID)
+
+	_, err := f.tryPutSubscription(alert.KindLastFree, charger.CurrentAll)
+
+	require.NoError(t, err)
 }
 
 func TestCancelledSubscriptionDoesNotFire(t *testing.T) {

@@ -39,8 +39,7 @@ func ApplySnapshot(ctx context.Context, db *gorm.DB, snapshot lta.Snapshot, now 
 		if err != nil {
 			return err
 		}
-		_, err = alert.EvaluateSnapshot(ctx, tx, transition, announcements, now)
-		return err
+		return alert.EvaluateSnapshot(ctx, tx, transition, announcements, now)
 	})
 }
 

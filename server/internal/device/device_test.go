@@ -118,7 +118,8 @@ func TestDeleteInactiveCountsAYearFromTheLastRenewal(t *testing.T) {
 
 	_, err = device.Get(t.Context(), db, inactive.InstallID)
 	require.ErrorIs(t, err, device.ErrNotFound)
-	getDevice(t, db, renewed.InstallID)
+	_, err = device.Get(t.Context(), db, renewed.InstallID)
+	require.NoError(t, err)
 }
 
 func TestValidateNamesTheInvalidField(t *testing.T) {

@@ -21,15 +21,22 @@ func TestSameAddressInAnotherSpellingStaysConfirmedAndGetsNoMail(t *testing.T) {
 	assert.Len(t, f.smtp.GetMessages(), 1)
 }
 
-func TestAbsentEmailKeepsTheAddressAndAnEmptyOneDeletesIt(t *testing.T) {
+func TestAbsentEmailKeepsTheAddress(t *testing.T) {
 	f := newFixture(t)
 	f.putConfirmedEmail()
 
-	afterAbsent := f.putPreferences(digest.Request{})
-	afterEmpty := f.putPreferences(digest.Request{Email: new("")})
+	preferences := f.putPreferences(digest.Request{})
 
-	assert.Equal(t, address, afterAbsent.Email)
-	assert.Empty(t, afterEmpty.Email)
+	assert.Equal(t, address, preferences.Email)
+}
+
+func TestEmptyEmailDeletesTheAddress(t *testing.T) {
+	f := newFixture(t)
+	f.putConfirmedEmail()
+
+	preferences := f.putPreferences(digest.Request{Email: new("")})
+
+	assert.Empty(t, preferences.Email)
 }
 
 func TestOldLinkDoesNotConfirmANewAddress(t *testing.T) {
@@ -81,32 +88,58 @@ func TestInvalidAddressIsRefusedAndNothingIsStored(t *testing.T) {
 	assert.Empty(t, f.smtp.GetMessages())
 }
 
-func TestMailboxGetsThreeConfirmationsADayFromAllInstalls(t *testing.T) {
+// newFixtureWithFullQuota has sent three confirmations to one mailbox, each for another install and spelling.
+func newFixtureWithFullQuota(t *testing.T) *fixture {
+	t.Helper()
 	f := newFixture(t)
 	for _, spelling := range []string{address, "driver+ev@example.com", "dri.ver@example.com"} {
 		f.putEmail(spelling)
 		f.installID = testenv.InsertDevice(t, f.db)
 	}
-
-	errSameDay := f.tryPutEmail(address)
-	errOtherAddress := f.tryPutEmail("other@example.com")
-	f.clock.Advance(24 * time.Hour)
-	errNextDay := f.tryPutEmail(address)
-
-	require.ErrorIs(t, errSameDay, digest.ErrConfirmationLimit)
-	require.NoError(t, errOtherAddress)
-	require.NoError(t, errNextDay)
-	assert.Len(t, f.smtp.GetMessages(), 5)
+	return f
 }
 
-func TestFailedConfirmationKeepsTheOldAddressAndUsesNoQuota(t *testing.T) {
+func TestMailboxGetsThreeConfirmationsADayFromAllInstalls(t *testing.T) {
+	f := newFixtureWithFullQuota(t)
+
+	err := f.tryPutEmail(address)
+
+	require.ErrorIs(t, err, digest.ErrConfirmationLimit)
+	assert.Len(t, f.smtp.GetMessages(), 3)
+}
+
+func TestQuotaOfOneMailboxDoesNotAffectAnother(t *testing.T) {
+	f := newFixtureWithFullQuota(t)
+
+	require.NoError(t, f.tryPutEmail("other@example.com"))
+}
+
+func TestQuotaResetsAfterADay(t *testing.T) {
+	f := newFixtureWithFullQuota(t)
+
+	f.clock.Advance(24 * time.Hour)
+
+	require.NoError(t, f.tryPutEmail(address))
+}
+
+func TestFailedConfirmationKeepsTheOldAddress(t *testing.T) {
 	f := newFixture(t)
 	f.putConfirmedEmail()
 	f.smtp.SetRejectionCode(451)
 
-	for range 4 {
-		require.ErrorIs(t, f.tryPutEmail("other@example.com"), digest.ErrMailUnavailable)
-	}
+	require.ErrorIs(t, f.tryPutEmail("other@example.com"), digest.ErrMailUnavailable)
 
 	assert.Equal(t, address, f.getPreferences().Email)
+}
+
+func TestFailedConfirmationUsesNoQuota(t *testing.T) {
+	f := newFixture(t)
+	f.smtp.SetRejectionCode(451)
+	for range 3 {
+		require.ErrorIs(t, f.tryPutEmail(address), digest.ErrMailUnavailable)
+	}
+
+	err := f.tryPutEmail(address)
+
+	assert.NotErrorIs(t, err, digest.ErrConfirmationLimit)
 }

@@ -32,10 +32,8 @@ func (s *Server) PutDigestPreferences(c *fiber.Ctx) error {
 	if err := s.decodeBody(c, "DigestRequest", &body); err != nil {
 		return err
 	}
-	request := digest.Request{IsEnabled: body.Enabled, Email: body.Email}
-	for _, topic := range body.Topics {
-		request.Topics = append(request.Topics, digest.Topic(topic))
-	}
+	topics := convertSlice(body.Topics, func(topic oapi.DigestTopic) digest.Topic { return digest.Topic(topic) })
+	request := digest.Request{IsEnabled: body.Enabled, Topics: topics, Email: body.Email}
 	preferences, err := s.Digests.PutPreferences(c.UserContext(), install.InstallID, request)
 	if err != nil {
 		return convertDigestError(err)
@@ -46,11 +44,8 @@ func (s *Server) PutDigestPreferences(c *fiber.Ctx) error {
 func convertDigestPreferences(preferences digest.Preferences) oapi.DigestPreferences {
 	converted := oapi.DigestPreferences{
 		Enabled:          preferences.IsEnabled,
-		Topics:           make([]oapi.DigestTopic, len(preferences.Topics)),
+		Topics:           convertSlice(preferences.Topics, func(topic digest.Topic) oapi.DigestTopic { return oapi.DigestTopic(topic) }),
 		IsEmailConfirmed: preferences.IsEmailConfirmed,
-	}
-	for index, topic := range preferences.Topics {
-		converted.Topics[index] = oapi.DigestTopic(topic)
 	}
 	if preferences.Email != "" {
 		converted.Email = &preferences.Email

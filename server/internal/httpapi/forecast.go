@@ -17,10 +17,8 @@ func (s *Server) GetForecast(c *fiber.Ctx, id oapi.ChargerID, params oapi.GetFor
 	if err != nil {
 		return convertChargerError(err, id)
 	}
-	body := oapi.Forecast{TakenAt: result.TakenAt, Horizons: make([]oapi.ForecastHorizon, len(result.Horizons))}
-	for index, horizon := range result.Horizons {
-		body.Horizons[index] = oapi.ForecastHorizon(horizon)
-	}
+	horizons := convertSlice(result.Horizons, func(horizon forecast.Horizon) oapi.ForecastHorizon { return oapi.ForecastHorizon(horizon) })
+	body := oapi.Forecast{TakenAt: result.TakenAt, Horizons: horizons}
 	if result.WithheldReason != "" {
 		body.WithheldReason = new(oapi.ForecastWithheldReason(result.WithheldReason))
 	}

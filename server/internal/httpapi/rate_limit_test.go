@@ -51,7 +51,7 @@ func TestLimitedAddressCanStillRead(t *testing.T) {
 	assert.Equal(t, http.StatusOK, api.Get("/features").StatusCode)
 }
 
-func TestWriteLimitOfOneTokenSparesOthersAtTheSameAddress(t *testing.T) {
+func TestWriteLimitOfOneTokenDoesNotAffectOthersAtTheSameAddress(t *testing.T) {
 	api := startAPI(t)
 	api.exhaustLimit(t, maxWritesPerToken, buildWrite("first"))
 

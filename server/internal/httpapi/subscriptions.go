@@ -20,11 +20,7 @@ func (s *Server) ListSubscriptions(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	list := oapi.SubscriptionList{Subscriptions: make([]oapi.Subscription, len(subscriptions))}
-	for index, subscription := range subscriptions {
-		list.Subscriptions[index] = convertSubscription(subscription)
-	}
-	return c.JSON(list)
+	return c.JSON(oapi.SubscriptionList{Subscriptions: convertSlice(subscriptions, convertSubscription)})
 }
 
 // PutSubscription creates a subscription or sets its current.

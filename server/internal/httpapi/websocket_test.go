@@ -93,7 +93,7 @@ func TestSocketOverTheLimitOfItsAddressGets429(t *testing.T) {
 	assert.Contains(t, message, "limit of 1 open sockets per address")
 }
 
-func TestSocketLimitOfOneAddressSparesAnother(t *testing.T) {
+func TestSocketLimitOfOneAddressDoesNotAffectAnother(t *testing.T) {
 	api, _ := startAPIWithFullAddress(t)
 
 	response := api.Send(testenv.Request{Method: http.MethodGet, Path: "/websocket", Header: map[string]string{"X-Forwarded-For": "192.0.2.1"}})

@@ -27,11 +27,10 @@ type Range struct {
 
 // Announcement is a change that subscribers are alerted to.
 type Announcement struct {
-	ChargerID   string
-	ChargerName string
-	Current     charger.Current
-	OldPrice    decimal.Decimal
-	NewPrice    decimal.Decimal
+	ChargerID string
+	Current   charger.Current
+	OldPrice  decimal.Decimal
+	NewPrice  decimal.Decimal
 }
 
 // History holds the recent changes of one current, newest first, or only Range while its rate fluctuates.

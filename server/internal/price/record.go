@@ -83,7 +83,7 @@ func (u *snapshotUpdate) addSettlement(transition charger.Transition, settled *s
 
 func (u *snapshotUpdate) addAnnouncement(transition charger.Transition, current charger.Current, oldPrice, newPrice decimal.Decimal) {
 	u.announcements = append(u.announcements, Announcement{
-		ChargerID: transition.ID, ChargerName: transition.Name, Current: current, OldPrice: oldPrice, NewPrice: newPrice,
+		ChargerID: transition.ID, Current: current, OldPrice: oldPrice, NewPrice: newPrice,
 	})
 }
 

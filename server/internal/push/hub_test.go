@@ -274,7 +274,7 @@ func TestDisconnectedClientFreesItsSlot(t *testing.T) {
 	r.waitForSocketCount(0)
 }
 
-func TestCloseDisconnectsEverySocketAndRefusesNewOnes(t *testing.T) {
+func TestCloseDisconnectsEverySocket(t *testing.T) {
 	r := startReplica(t, testenv.StartRedis(t))
 	socket := r.openSocket()
 
@@ -282,6 +282,13 @@ func TestCloseDisconnectsEverySocketAndRefusesNewOnes(t *testing.T) {
 
 	assert.Zero(t, r.hub.GetSocketCount())
 	assert.Equal(t, websocket.CloseGoingAway, socket.WaitForClose())
+}
+
+func TestClosedHubRefusesNewSockets(t *testing.T) {
+	r := startReplica(t, testenv.StartRedis(t))
+
+	r.hub.Close()
+
 	require.ErrorContains(t, r.hub.CheckCapacity(), "shutting down")
 }
 

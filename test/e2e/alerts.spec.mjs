@@ -1,9 +1,7 @@
 import {
   confirmEmail,
-  freeOneStall,
   getBanner,
-  getButton,
-  getSwitch,
+  getInstallHeaders,
   navigateToSettings,
   openFullCharger,
   openSettings,
@@ -13,7 +11,8 @@ import {
   turnOnDigest,
   waitForPut,
 } from './support/alerts.mjs';
-import { findCharger, openChargerDetail } from './support/chargers.mjs';
+import { findCharger, openChargerDetail, publishFreeCount } from './support/chargers.mjs';
+import { getButton, getSwitch } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
 const FREE_STALL_BODY = /A stall came free at \d\d:\d\d\./;
@@ -43,6 +42,12 @@ const listAcknowledgements = ({ traffic }) =>
 const waitForAuthenticatedSocket = ({ traffic }) =>
   expect.poll(() => traffic.some(({ method }) => method === 'FRAME')).toBe(true);
 
+async function restartWithLostInstall(device, { apiUrl }) {
+  await device.close();
+  await fetch(`${apiUrl}/devices/me`, { method: 'DELETE', headers: getInstallHeaders(device) });
+  await waitForPut(device.page, '/subscriptions', device.open);
+}
+
 test('acceptance 6: Notify me asks for permission, alerts exactly once and shows fired', async ({
   device,
   server,
@@ -56,7 +61,7 @@ test('acceptance 6: Notify me asks for permission, alerts exactly once and shows
   await expect(page.getByText('Waiting for a stall')).toBeVisible();
   await waitForAuthenticatedSocket(device);
 
-  await freeOneStall(server, charger);
+  await publishFreeCount(server, charger, 1);
 
   await expect(getBanner(page, FREE_STALL_BODY)).toContainText(charger.name);
   await expect(page.getByText(/^Alert fired at/)).toBeVisible();
@@ -123,7 +128,7 @@ test('an alert that fired while the app was closed arrives at the next launch', 
 }) => {
   const charger = await requestNotification({ device, server });
   await device.close();
-  await freeOneStall(server, charger);
+  await publishFreeCount(server, charger, 1);
 
   await device.open();
 
@@ -133,7 +138,7 @@ test('an alert that fired while the app was closed arrives at the next launch', 
 test('public reads carry no token after registration', async ({ device, server }) => {
   const charger = await requestNotification({ device, server });
 
-  await freeOneStall(server, charger);
+  await publishFreeCount(server, charger, 1);
   await expect(device.page.getByText('1 free', { exact: true })).toBeVisible();
 
   const publicReads = device.traffic.filter(({ path }) => PUBLIC_PATH.test(path));
@@ -146,14 +151,24 @@ test('a request is restored when the server has lost the install', async ({
   backend,
 }) => {
   const charger = await requestNotification({ device, server });
-  const { authorization } = device.traffic.findLast(({ method }) => method === 'PUT').headers;
-  await device.close();
-  await fetch(`${backend.apiUrl}/devices/me`, { method: 'DELETE', headers: { authorization } });
-  await waitForPut(device.page, '/subscriptions', device.open);
+  await restartWithLostInstall(device, backend);
 
-  await freeOneStall(server, charger);
+  await publishFreeCount(server, charger, 1);
 
   await expect(getBanner(device.page, FREE_STALL_BODY)).toBeVisible();
+});
+
+test('a restored request keeps its expiry time', async ({ device, server, backend }) => {
+  await requestNotification({ device, server });
+  const getExpiryTime = async () => {
+    const { subscriptions } = await server.getJson('/subscriptions', getInstallHeaders(device));
+    return Date.parse(subscriptions[0].expiresAt);
+  };
+  const expectedTime = await getExpiryTime();
+
+  await restartWithLostInstall(device, backend);
+
+  expect(await getExpiryTime()).toBe(expectedTime);
 });
 
 test('the digest opens the Network tab', async ({ device, server }) => {

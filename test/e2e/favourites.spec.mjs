@@ -1,7 +1,7 @@
 import { starCharger } from './support/alerts.mjs';
 import { findCharger, getChargerRows, openChargerList } from './support/chargers.mjs';
+import { openTab } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { openTab } from './support/map.mjs';
 
 const METERS_PER_DEGREE = 111_195;
 // Singapore lies at 1.2 to 1.5 degrees north and 103.6 to 104.1 degrees east.

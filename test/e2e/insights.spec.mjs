@@ -4,8 +4,8 @@ import {
   openChargerDetail,
   openChargerList,
 } from './support/chargers.mjs';
+import { openTab } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { openTab } from './support/map.mjs';
 
 const THREE_HOURS = String.raw`\d\d:00, \d\d:00 and \d\d:00`;
 

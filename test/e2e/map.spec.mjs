@@ -4,9 +4,11 @@ import {
   listRowLabels,
   openChargerDetail,
   openChargerList,
+  publishFreeCount,
 } from './support/chargers.mjs';
+import { openTab } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { getMarkers, openMapAt, openTab } from './support/map.mjs';
+import { getMarkers, openMapAt } from './support/map.mjs';
 
 const TALL_VIEWPORT = { width: 390, height: 12_000 };
 
@@ -20,11 +22,6 @@ async function countChargersOnMap(page) {
   return labels
     .map(label => Number(/^(?:Cluster of )?(\d+) chargers/.exec(label)?.[1] ?? 1))
     .reduce((sum, count) => sum + count, 0);
-}
-
-async function publishFreeCount(server, charger, freeCount) {
-  await server.setFreeCount(charger.id, freeCount);
-  await server.poll();
 }
 
 async function findFullCharger(server) {

@@ -1,11 +1,11 @@
 import {
   expireRequest,
-  freeOneStall,
-  getButton,
   openFullCharger,
   refuseRequest,
   requestNotification,
 } from '../support/alerts.mjs';
+import { publishFreeCount } from '../support/chargers.mjs';
+import { getButton } from '../support/controls.mjs';
 import { defineScene } from '../support/scene.mjs';
 
 defineScene('notify-available', openFullCharger);
@@ -13,7 +13,7 @@ defineScene('notify-available', openFullCharger);
 defineScene('notify-active', requestNotification);
 
 defineScene('notify-fired-banner', async fixtures => {
-  await freeOneStall(fixtures.server, await requestNotification(fixtures));
+  await publishFreeCount(fixtures.server, await requestNotification(fixtures), 1);
   await fixtures.device.page.getByText(/^Alert fired at/).waitFor();
 });
 
@@ -22,7 +22,7 @@ defineScene('notify-already-free', async fixtures => {
   const { device, server } = fixtures;
   await device.page.routeWebSocket(/websocket$/, () => {});
   await device.setPermission('notifications', 'granted');
-  await freeOneStall(server, await openFullCharger(fixtures));
+  await publishFreeCount(server, await openFullCharger(fixtures), 1);
   await getButton(device.page, 'Notify me').click();
   await device.page.getByText('A stall is free right now.').waitFor();
 });

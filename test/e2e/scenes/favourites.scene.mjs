@@ -1,6 +1,6 @@
-import { getButton, getSwitch, starCharger, waitForPut } from '../support/alerts.mjs';
+import { starCharger, waitForPut } from '../support/alerts.mjs';
 import { findCharger, hasBothCurrents, MINUTE_MS, openChargerList } from '../support/chargers.mjs';
-import { openTab } from '../support/map.mjs';
+import { getButton, getSwitch, openTab } from '../support/controls.mjs';
 import { defineScene } from '../support/scene.mjs';
 
 const hasOnlyAc = ({ hasDC }) => !hasDC;

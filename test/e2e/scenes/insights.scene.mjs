@@ -4,10 +4,9 @@ import {
   openChargerDetail,
   openChargerList,
 } from '../support/chargers.mjs';
-import { openTab } from '../support/map.mjs';
-import { defineScene } from '../support/scene.mjs';
+import { openTab } from '../support/controls.mjs';
+import { defineScene, FULL_HEIGHT } from '../support/scene.mjs';
 
-const FULL_HEIGHT = { isFullHeight: true };
 const READY_TEXTS = { Prices: 'Median', Network: 'Biggest sites' };
 
 async function openLoadedTab(device, tabName) {

@@ -1,5 +1,6 @@
 import { getRetryButton, MINUTE_MS } from '../support/chargers.mjs';
-import { openMap, openMapAt, openTab, zoomMap } from '../support/map.mjs';
+import { openTab } from '../support/controls.mjs';
+import { openMap, openMapAt, zoomMap } from '../support/map.mjs';
 import { defineScene } from '../support/scene.mjs';
 
 const CITY_HALL = { lat: 1.2931, lng: 103.852 };

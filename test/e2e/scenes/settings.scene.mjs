@@ -3,9 +3,6 @@ import { randomUUID } from 'node:crypto';
 import {
   confirmEmail,
   expireRequest,
-  freeOneStall,
-  getButton,
-  getSwitch,
   navigateToSettings,
   openSettings,
   refuseRequest,
@@ -13,10 +10,9 @@ import {
   submitEmail,
   turnOnDigest,
 } from '../support/alerts.mjs';
-import { openChargerList } from '../support/chargers.mjs';
-import { defineScene } from '../support/scene.mjs';
-
-const FULL_HEIGHT = { isFullHeight: true };
+import { openChargerList, publishFreeCount } from '../support/chargers.mjs';
+import { getButton, getSwitch } from '../support/controls.mjs';
+import { defineScene, FULL_HEIGHT } from '../support/scene.mjs';
 
 // The server limits the confirmation mails to one address.
 async function addEmail(device) {
@@ -55,7 +51,7 @@ defineScene('settings-permission-hint', async ({ device }) => {
 defineScene('settings-requests', async fixtures => {
   const { device, server } = fixtures;
   const firedCharger = await requestNotification(fixtures);
-  await freeOneStall(server, firedCharger);
+  await publishFreeCount(server, firedCharger, 1);
   await device.page.getByText(/^Alert fired at/).waitFor();
   await requestNotification(fixtures, ({ hasDC, id }) => hasDC && id !== firedCharger.id);
   await getButton(device.page, 'Cancel').click();

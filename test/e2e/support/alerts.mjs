@@ -1,15 +1,23 @@
 import { expect } from '@playwright/test';
 
-import { findCharger, MINUTE_MS, openChargerDetail, openChargerList } from './chargers.mjs';
-import { openTab } from './map.mjs';
+import {
+  findCharger,
+  MINUTE_MS,
+  openChargerDetail,
+  openChargerList,
+  publishFreeCount,
+} from './chargers.mjs';
+import { getButton, getSwitch, openTab } from './controls.mjs';
 
 const REQUEST_LIFETIME_MS = 12 * 60 * MINUTE_MS;
 
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
-export const getSwitch = (page, name) => page.getByRole('switch', { name });
-
 export const getBanner = (page, body) => page.getByRole('button', { name: body });
+
+/** The headers with which a test can call the API as the device's install. */
+export function getInstallHeaders({ traffic }) {
+  const { authorization } = traffic.findLast(({ method }) => method === 'PUT').headers;
+  return { authorization };
+}
 
 /** Stars `charger`, and leaves the app on the Favourites tab. */
 export async function starCharger(device, charger) {
@@ -37,8 +45,7 @@ export async function openFullCharger({ device, server }, predicate = () => true
     server,
     other => other.liveStatus.total > 1 && predicate(other),
   );
-  await server.setFreeCount(charger.id, 0);
-  await server.poll();
+  await publishFreeCount(server, charger, 0);
   await openChargerDetail(device, charger);
   await getButton(device.page, 'Notify me').waitFor();
   return charger;
@@ -54,21 +61,15 @@ export async function requestNotification(fixtures, predicate) {
   return charger;
 }
 
-export async function freeOneStall(server, charger) {
-  await server.setFreeCount(charger.id, 1);
-  await server.poll();
-}
-
 /** Leaves a request on the screen whose push the sender refused. */
 export async function refuseRequest(fixtures) {
   const { device, server } = fixtures;
   const charger = await requestNotification(fixtures);
   await device.close();
   await server.setPushRefusal(true);
-  await freeOneStall(server, charger);
-  const { authorization } = device.traffic.findLast(({ method }) => method === 'PUT').headers;
+  await publishFreeCount(server, charger, 1);
   await expect
-    .poll(() => server.getJson('/subscriptions', { authorization }))
+    .poll(() => server.getJson('/subscriptions', getInstallHeaders(device)))
     .toMatchObject({ subscriptions: [{ state: 'cancelled' }] });
   await openChargerDetail(device, charger);
   await device.page.getByText("Your alert couldn't be delivered.").waitFor();

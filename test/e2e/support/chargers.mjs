@@ -43,3 +43,8 @@ export async function restartWithApiFault(device, server, mode) {
   await device.open();
   await getRetryButton(device.page).waitFor();
 }
+
+export async function publishFreeCount(server, charger, freeCount) {
+  await server.setFreeCount(charger.id, freeCount);
+  await server.poll();
+}

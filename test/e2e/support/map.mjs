@@ -1,10 +1,9 @@
 import { openChargerList } from './chargers.mjs';
+import { openTab } from './controls.mjs';
 
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 500;
 
 export const getMarkers = page => page.getByTestId('map').getByRole('button');
-
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 export async function openMap(device) {
   await openChargerList(device);

@@ -11,6 +11,8 @@ const COLOR_SCHEMES = ['light', 'dark'];
 const MAX_HEIGHT = 4000;
 const STABILITY_LIMITS = { stableFrameCount: 10, maxFrameCount: 120 };
 
+export const FULL_HEIGHT = { isFullHeight: true };
+
 function measureScrollOverflow() {
   const overflows = [...document.querySelectorAll('#root *')]
     .filter(element => ['auto', 'scroll'].includes(getComputedStyle(element).overflowY))

@@ -16,6 +16,7 @@ import {
   openCharger,
   pressButton,
   pressByRole,
+  pullToRefresh,
   renderApp,
   waitForRender,
 } from '../support/renderApp';
@@ -75,6 +76,28 @@ describe('live status', () => {
 
     expect(screen.getByText('2 free')).toBeVisible();
   });
+});
+
+test('a detail that cannot be loaded has one Retry button', async () => {
+  await renderApp();
+  server.fault = 'error';
+
+  await openCharger('Funan');
+
+  expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+});
+
+test('pull to refresh requests the detail, the forecast and the patterns', async () => {
+  await openFunan();
+  const requestCount = server.requests.length;
+
+  await pullToRefresh();
+
+  expect(server.listRequestPaths().slice(requestCount).sort()).toEqual([
+    '/chargers/funan',
+    '/chargers/funan/forecast',
+    '/chargers/funan/patterns',
+  ]);
 });
 
 describe('connectors', () => {

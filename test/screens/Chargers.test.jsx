@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import * as chargerRowText from '../../src/components/charger/chargerRowText';
 import { MINUTE_MS } from '../../src/config/constants';
 import { createFakeServer } from '../fakes/fakeServer';
@@ -9,9 +8,9 @@ import {
   listChargerNames,
   pressButton,
   pressByRole,
+  pullToRefresh,
   renderApp,
   typeText,
-  waitForRender,
 } from '../support/renderApp';
 
 const BEDOK_MALL = buildCharger({
@@ -29,11 +28,6 @@ let server;
 beforeEach(() => {
   server = createFakeServer([FUNAN, BEDOK_MALL]);
 });
-
-async function pullToRefresh() {
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
-  await waitForRender();
-}
 
 async function restartApp(phone) {
   screen.unmount();

@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { App } from '../../App';
 import { advanceTime, createPhone, startRuntime } from './phone';
 
@@ -31,6 +32,12 @@ export const openCharger = name => pressButton(new RegExp(`^${name},`));
 
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await waitForRender();
+}
+
+/** Refreshes the screen that was mounted last. */
+export async function pullToRefresh() {
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
   await waitForRender();
 }
 

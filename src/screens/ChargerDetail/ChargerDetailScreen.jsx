@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,10 +17,17 @@ const SCROLLED_OFFSET = 8;
 
 export function ChargerDetailScreen({ route }) {
   const insets = useSafeAreaInsets();
-  const { query, charger, takenAt } = useCharger(route.params.chargerId);
+  const queryClient = useQueryClient();
+  const { chargerId } = route.params;
+  const { query, charger, takenAt } = useCharger(chargerId);
   const [selectedCurrent, setSelectedCurrent] = useState(route.params.current ?? null);
   const [isScrolled, setIsScrolled] = useState(false);
-  const refreshProps = usePullToRefresh(query.refetch);
+  const refreshProps = usePullToRefresh(() =>
+    queryClient.refetchQueries({
+      type: 'active',
+      predicate: ({ queryKey }) => queryKey.includes(chargerId),
+    }),
+  );
   const current = charger ? getSelectableCurrent(charger, selectedCurrent) : null;
 
   return (

@@ -1,6 +1,6 @@
 import { PriceFootnote } from '../../components/charger/PriceFootnote';
 import { CardSkeleton } from '../../components/common/CardSkeleton';
-import { QueryFallback } from '../../components/common/QueryFallback';
+import { Notice } from '../../components/common/Notice';
 import { QueryNotice } from '../../components/common/QueryNotice';
 import { useFreshness } from '../../hooks/useFreshness';
 import { getAvailability, getCounts, hasBothCurrents } from '../../utils/charger';
@@ -11,6 +11,19 @@ import { FreeNearbyCard } from './FreeNearbyCard';
 import { PatternCards } from './PatternCards';
 import { PriceHistoryCard } from './PriceHistoryCard';
 import { SiteCard } from './SiteCard';
+
+// The QueryNotice at the top gives the cause of a failure, and Retry.
+function DetailFallback({ query }) {
+  return query.error ? (
+    <Notice
+      icon="power-plug-outline"
+      tone="neutral"
+      message="Connectors and busy times couldn't be loaded."
+    />
+  ) : (
+    <CardSkeleton bodyHeight={160} cardCount={2} />
+  );
+}
 
 export function ListedChargerSections({ query, charger, takenAt, current }) {
   const detail = query.data;
@@ -38,7 +51,7 @@ export function ListedChargerSections({ query, charger, takenAt, current }) {
           <PriceHistoryCard priceHistory={detail.priceHistory} current={current} />
         </>
       ) : (
-        <QueryFallback query={query} skeleton={<CardSkeleton bodyHeight={160} cardCount={2} />} />
+        <DetailFallback query={query} />
       )}
       <SiteCard charger={charger} />
       <PriceFootnote />

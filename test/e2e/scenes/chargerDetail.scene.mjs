@@ -7,9 +7,7 @@ import {
   openChargerDetail,
   openChargerList,
 } from '../support/chargers.mjs';
-import { defineScene } from '../support/scene.mjs';
-
-const FULL_HEIGHT = { isFullHeight: true };
+import { defineScene, FULL_HEIGHT } from '../support/scene.mjs';
 
 const isSmallSite = ({ hasDC, liveStatus }) => !hasDC && liveStatus.total === 3;
 const isPricedMixedSite = charger => hasBothCurrents(charger) && charger.minDcPrice !== null;
@@ -95,7 +93,7 @@ defineScene('detail-offline', async ({ device }) => {
   await openChargerList(device);
   await device.setOnline(false);
   await pressFreeChargerRow(device.page);
-  await device.page.getByText("You're offline").first().waitFor();
+  await device.page.getByText("Connectors and busy times couldn't be loaded.").waitFor();
 });
 
 defineScene('detail-offline-cached', async fixtures => {

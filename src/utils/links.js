@@ -10,13 +10,10 @@ export const getWebMapUrl = ({ lat, lng }) =>
   `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`;
 
 /** The link that the system's map app handles. */
-export function getSystemMapUrl(charger) {
-  const { lat, lng, name } = charger;
+export function getSystemMapUrl({ lat, lng, name }) {
   // encodeURIComponent keeps parentheses, which delimit the label of a geo: link.
   const label = encodeURIComponent(name).replace(/\(/g, '%28').replace(/\)/g, '%29');
-  return Platform.select({
-    ios: `https://maps.apple.com/?ll=${lat},${lng}&q=${label}`,
-    android: `geo:${lat},${lng}?q=${lat},${lng}(${label})`,
-    default: getWebMapUrl(charger),
-  });
+  return Platform.OS === 'android'
+    ? `geo:${lat},${lng}?q=${lat},${lng}(${label})`
+    : `https://maps.apple.com/?ll=${lat},${lng}&q=${label}`;
 }

@@ -39,8 +39,10 @@ export function RaisedTabBar({ state, descriptors, navigation, insets }) {
   const getIconName = route => descriptors[route.key].options.iconName;
 
   function selectTab(route) {
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) {
+      navigation.navigate(route.name);
+    }
   }
 
   return (

@@ -9,7 +9,7 @@ import { createControlClient } from '../controlClient.mjs';
 const SERVER_DIRECTORY = fileURLToPath(new URL('../../server', import.meta.url));
 const READINESS_INTERVAL_MS = 100;
 
-export function getExecutablePath(outputDirectory) {
+function getExecutablePath(outputDirectory) {
   return join(outputDirectory, process.platform === 'win32' ? 'kosong-dev.exe' : 'kosong-dev');
 }
 

@@ -27,6 +27,6 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 export const formatPriceRange = ({ minPrice, maxPrice }) =>
   `${formatPrice(minPrice)}–${formatPrice(maxPrice)}`;
 
-/** In steps of 5, and never 0 or 100: a forecast is not a promise. */
+/** In steps of 5, and never 0 or 100, because the model is never certain. */
 export const roundProbabilityPct = probability =>
   Math.min(Math.max(Math.round(probability * 20) * 5, 5), 95);

@@ -5,11 +5,13 @@ import { buildCharger, buildLiveStatus, buildMixedCharger, moveNorth } from '../
 
 const ORIGIN = { lat: 1.3, lng: 103.8 };
 
-const prepare = chargers => prepareChargerList({ chargers }).chargers;
+const prepareChargers = chargers => prepareChargerList({ chargers }).chargers;
 const getNames = chargers => chargers.map(charger => charger.name);
 const filterNames = (chargers, filters) =>
-  getNames(filterChargers(prepare(chargers), { ...filtersSlice.getInitialState(), ...filters }));
-const sortNames = (chargers, options) => getNames(sortChargers(prepare(chargers), options));
+  getNames(
+    filterChargers(prepareChargers(chargers), { ...filtersSlice.getInitialState(), ...filters }),
+  );
+const sortNames = (chargers, options) => getNames(sortChargers(prepareChargers(chargers), options));
 
 describe('search', () => {
   const chargers = [

@@ -41,7 +41,7 @@ export function FakeMapView({
   const getPath = rings =>
     rings.map(ring => `M${ring.map(point => `${getX(point[0])},${getY(point[1])}`)}Z`).join('');
 
-  function pan({ buttons, movementX, movementY }) {
+  function panCamera({ buttons, movementX, movementY }) {
     if (buttons === 1) {
       dragDistanceRef.current += Math.hypot(movementX, movementY);
       setCamera(previous => ({
@@ -77,7 +77,7 @@ export function FakeMapView({
       data-testid="map"
       className={dark ? 'fake-map dark' : 'fake-map'}
       onPointerDown={() => (dragDistanceRef.current = 0)}
-      onPointerMove={pan}
+      onPointerMove={panCamera}
       onWheel={zoomAtPointer}
       onClickCapture={ignoreClickAfterDrag}
     >

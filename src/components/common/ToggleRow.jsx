@@ -6,7 +6,7 @@ import { Glyph } from './Glyph';
 import { Caption, ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
-const THUMB_TRAVEL = 18;
+const THUMB_OFFSET = 18;
 const SLIDE = { transitionProperty: 'transform', transitionDuration: 150 };
 
 // Drawn here because the whole row is the control: a platform switch would nest a second one in it.
@@ -16,7 +16,7 @@ function SwitchIndicator({ isOn }) {
   const trackColor = isOn ? colors.primary : colors.unknownContainer;
   const thumbStyle = {
     backgroundColor: isOn ? colors.onPrimary : colors.unknown,
-    transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
+    transform: [{ translateX: isOn ? THUMB_OFFSET : 0 }],
   };
   return (
     <View style={[styles.track, { backgroundColor: trackColor }]}>

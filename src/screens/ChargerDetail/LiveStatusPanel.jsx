@@ -8,23 +8,23 @@ import { getAvailability, getCounts } from '../../utils/charger';
 import { formatQuantity, joinDetails } from '../../utils/format';
 import { describeUsualLevel } from '../../utils/patterns';
 
-const MAX_PIP_COUNT = 12;
+const MAX_SEGMENT_COUNT = 12;
 
-/** One pip a connector, or the same proportion over MAX_PIP_COUNT pips at a large site. */
-function ConnectorPips({ counts: { free, total }, isStale }) {
+/** One segment a connector, or the same proportion of MAX_SEGMENT_COUNT at a large site. */
+function ConnectorSegments({ counts: { free, total }, isStale }) {
   const { colors } = useTheme();
-  const pipCount = Math.min(total, MAX_PIP_COUNT);
-  const freePipCount = Math.ceil((free * pipCount) / total);
+  const segmentCount = Math.min(total, MAX_SEGMENT_COUNT);
+  const freeSegmentCount = Math.ceil((free * segmentCount) / total);
   const freeColor = isStale ? colors.onHeaderVariant : colors.accent;
   const occupiedColor = isStale ? colors.headerContainer : colors.headerFull;
   return (
-    <View style={styles.pips}>
-      {Array.from({ length: pipCount }, (_, index) => (
+    <View style={styles.segments}>
+      {Array.from({ length: segmentCount }, (_, index) => (
         <View
           key={index}
           style={[
-            styles.pip,
-            { backgroundColor: index < freePipCount ? freeColor : occupiedColor },
+            styles.segment,
+            { backgroundColor: index < freeSegmentCount ? freeColor : occupiedColor },
           ]}
         />
       ))}
@@ -61,7 +61,7 @@ export function LiveStatusPanel({ charger, current, takenAt }) {
           {staleTime ? `Stale · updated ${time}` : joinDetails(`Updated ${time}`, usualLevel)}
         </ThemedText>
       </View>
-      <ConnectorPips counts={counts} isStale={Boolean(staleTime)} />
+      <ConnectorSegments counts={counts} isStale={Boolean(staleTime)} />
     </View>
   );
 }
@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   headlineRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  pips: { maxWidth: '28%', flexDirection: 'row', gap: 3 },
-  pip: { width: 14, height: 36, flexShrink: 1, borderRadius: 5 },
+  segments: { maxWidth: '28%', flexDirection: 'row', gap: 3 },
+  segment: { width: 14, height: 36, flexShrink: 1, borderRadius: 5 },
 });

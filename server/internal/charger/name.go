@@ -20,7 +20,7 @@ var (
 // It returns "" for a name that says only that the site is a multi-storey car park.
 func formatName(name string) string {
 	name = blockPattern.ReplaceAllString(strings.ToUpper(name), "BLK $2")
-	// These checks spare most names the unanchored patterns, which are slow.
+	// These checks skip the unanchored patterns, which are slow, for most names.
 	if strings.Contains(name, "STOREY") || strings.Contains(name, "MSCP") {
 		name = strings.TrimSpace(carParkPattern.ReplaceAllString(name, " "))
 	}

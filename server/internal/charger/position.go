@@ -29,7 +29,7 @@ var (
 	letterLotsPattern   = regexp.MustCompile(`^[A-Z](?: ?[&,] ?[A-Z])+$`)
 	lotPattern          = regexp.MustCompile(lotSyntax)
 	lotRangePattern     = regexp.MustCompile(`^([A-Z]*)(\d+)-([A-Z]*)(\d+)$`)
-	lotFixer            = strings.NewReplacer("M/C", "MC", "_", "&")
+	lotReplacer         = strings.NewReplacer("M/C", "MC", "_", "&")
 	lotWordRemover      = strings.NewReplacer("LOT", "", "AND", " ")
 	adjacentLotsPattern = regexp.MustCompile(`^(\d+[A-Z])(\d+[A-Z])$`)
 	noValuePattern      = regexp.MustCompile(`(?i)^(?:(?:-|NIL|N[./]?A\.?)(?: |$))+`)
@@ -82,7 +82,7 @@ func findLotLabels(text string) []string {
 	if letterLotsPattern.MatchString(text) {
 		return strings.FieldsFunc(text, func(character rune) bool { return character < 'A' })
 	}
-	text = adjacentLotsPattern.ReplaceAllString(lotFixer.Replace(text), "$1&$2")
+	text = adjacentLotsPattern.ReplaceAllString(lotReplacer.Replace(text), "$1&$2")
 	for _, pattern := range lotListPatterns {
 		match := pattern.FindStringSubmatch(text)
 		if match == nil {

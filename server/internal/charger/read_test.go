@@ -18,24 +18,34 @@ func TestListChargersFailsBeforeTheFirstSnapshot(t *testing.T) {
 	assert.ErrorIs(t, err, charger.ErrNoSnapshot)
 }
 
-func TestListChargersGroupsConnectorsAndFindsMinimumRates(t *testing.T) {
+// listChargerWithMixedRates returns a charger with DC at 0.8, and AC at 0.6, twice at 0.7 and once without a rate.
+func listChargerWithMixedRates(t *testing.T) charger.Summary {
+	t.Helper()
 	db := testenv.OpenDatabase(t)
 	file := ltatest.BuildFile(getSlotTime(0), ltatest.Site{PostalCode: "100001", AC: "1111", ACPrice: "0.7", DC: "0", DCPrice: "0.8"})
 	points := file.Locations[0].ChargingPoints
 	points[0].PlugTypes[0].Price, points[1].PlugTypes[0].Price = "", "0.6"
 	_, err := charger.ApplySnapshot(t.Context(), db, ltatest.DecodeFile(t, file))
 	require.NoError(t, err)
-
 	list, err := charger.ListChargers(t.Context(), db)
-
 	require.NoError(t, err)
-	summary := list.Chargers[0]
+	return list.Chargers[0]
+}
+
+func TestListChargersGroupsConnectors(t *testing.T) {
+	summary := listChargerWithMixedRates(t)
+
 	assert.Equal(t, []charger.ConnectorGroup{
 		{PlugType: charger.PlugCCS2, Current: charger.CurrentDC, PowerKW: 50, Price: parsePrice("0.8"), ConnectorCount: 1},
 		{PlugType: charger.PlugType2, Current: charger.CurrentAC, PowerKW: 22, Price: parsePrice("0.6"), ConnectorCount: 1},
 		{PlugType: charger.PlugType2, Current: charger.CurrentAC, PowerKW: 22, Price: parsePrice("0.7"), ConnectorCount: 2},
 		{PlugType: charger.PlugType2, Current: charger.CurrentAC, PowerKW: 22, ConnectorCount: 1},
 	}, summary.ConnectorGroups)
+}
+
+func TestListChargersFindsTheMinimumRateOfEachCurrent(t *testing.T) {
+	summary := listChargerWithMixedRates(t)
+
 	assert.Equal(t, parsePrice("0.6"), summary.MinACPrice)
 	assert.Equal(t, parsePrice("0.8"), summary.MinDCPrice)
 }

@@ -19,8 +19,8 @@ var (
 	compassPoints       = buildSet("East North South West")
 )
 
-// phraseFixer holds the spellings that span several words.
-var phraseFixer = strings.NewReplacer(
+// phraseReplacer holds the spellings that span several words.
+var phraseReplacer = strings.NewReplacer(
 	"(Arc)", "(ARC)", "A*Star", "A*STAR", "One-North", "one-north", "St Microelectronics", "STMicroelectronics", "St Engineering", "ST Engineering",
 )
 

@@ -8,14 +8,14 @@ import (
 )
 
 var (
-	wordPattern      = regexp.MustCompile(`[\pL\pN]+(?:'\pL+)*`)
-	ordinalPattern   = regexp.MustCompile(`^\d+(ST|ND|RD|TH)$`)
-	punctuationFixer = strings.NewReplacer(`\`, "", "’", "'", "( ", "(", " )", ")", " ,", ",", " / ", "/", " /", "/", "/ ", "/")
+	wordPattern         = regexp.MustCompile(`[\pL\pN]+(?:'\pL+)*`)
+	ordinalPattern      = regexp.MustCompile(`^\d+(ST|ND|RD|TH)$`)
+	punctuationReplacer = strings.NewReplacer(`\`, "", "’", "'", "( ", "(", " )", ")", " ,", ",", " / ", "/", " /", "/", "/ ", "/")
 )
 
 // formatTitle converts text in any case to title case, and keeps acronyms, brands and block numbers as they are written.
 func formatTitle(text string) string {
-	text = punctuationFixer.Replace(strings.ToUpper(text))
+	text = punctuationReplacer.Replace(strings.ToUpper(text))
 	var title strings.Builder
 	offset := 0
 	for _, bounds := range wordPattern.FindAllStringIndex(text, -1) {
@@ -30,7 +30,7 @@ func formatTitle(text string) string {
 		offset = end
 	}
 	title.WriteString(text[offset:])
-	return phraseFixer.Replace(title.String())
+	return phraseReplacer.Replace(title.String())
 }
 
 // isMinorWord reports whether word stays in lower case. "The" does so only after another

@@ -6,7 +6,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
@@ -14,14 +13,12 @@ import (
 	"kosong/internal/alert"
 	"kosong/internal/collector"
 	"kosong/internal/lta/ltatest"
+	"kosong/internal/testenv"
 )
 
 func subscribeToFreeConnector(t *testing.T, db *gorm.DB) {
 	t.Helper()
-	installID := uuid.New()
-	require.NoError(t, db.Exec(`INSERT INTO devices (install_id, secret_hash, push_token, platform, version, last_seen_at)
-		VALUES (?, 'hash', 'token', 'ios', '1.0', ?)`, installID, startTime).Error)
-	request := alert.Request{InstallID: installID, ChargerID: "100001-sp-mobility", Kind: alert.KindNotifyFree}
+	request := alert.Request{InstallID: testenv.InsertDevice(t, db), ChargerID: "100001-sp-mobility", Kind: alert.KindNotifyFree}
 	_, err := alert.PutSubscription(t.Context(), db, request, startTime)
 	require.NoError(t, err)
 }

@@ -13,8 +13,8 @@ import (
 const (
 	// BatchURL is the production endpoint.
 	BatchURL = "https://datamall2.mytransport.sg/ltaodataservice/EVCBatch"
-	// RequestTimeout limits each request, including its body. The four requests of a retry fit in one slot.
-	RequestTimeout = 30 * time.Second
+	// requestTimeout limits each request, including its body. The four requests of a retry fit in one slot.
+	requestTimeout = 30 * time.Second
 )
 
 // ErrUnauthorized means that DataMall rejected the account key, so a retry cannot succeed.
@@ -42,7 +42,7 @@ func NewClient(batchURL, accountKey string) *Client {
 		batchURL:   batchURL,
 		accountKey: accountKey,
 		httpClient: &http.Client{
-			Timeout: RequestTimeout,
+			Timeout: requestTimeout,
 			// net/http would forward the AccountKey header to the host of a redirect.
 			CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 		},

@@ -28,7 +28,7 @@ var (
 	ErrFileTooLarge = fmt.Errorf("size exceeds %d bytes", MaxFileSize)
 )
 
-var gzipSignature = []byte{0x1f, 0x8b}
+var gzipMagicNumber = []byte{0x1f, 0x8b}
 
 // Snapshot is the valid content of one file.
 type Snapshot struct {
@@ -80,7 +80,7 @@ func unmarshalFile(reader io.Reader, file any) error {
 	buffered := bufio.NewReader(reader)
 	reader = buffered
 	// A Peek error recurs in the read below.
-	if signature, _ := buffered.Peek(len(gzipSignature)); bytes.Equal(signature, gzipSignature) {
+	if prefix, _ := buffered.Peek(len(gzipMagicNumber)); bytes.Equal(prefix, gzipMagicNumber) {
 		decompressed, err := gzip.NewReader(buffered)
 		if err != nil {
 			return err

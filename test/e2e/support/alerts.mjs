@@ -41,10 +41,7 @@ export async function openSettings(device) {
 
 /** Makes a charger full, and opens it. */
 export async function openFullCharger({ device, server }, predicate = () => true) {
-  const charger = await findCharger(
-    server,
-    other => other.liveStatus.total > 1 && predicate(other),
-  );
+  const charger = await findCharger(server, other => other.connectorCount > 1 && predicate(other));
   await publishFreeCount(server, charger, 0);
   await openChargerDetail(device, charger);
   await getButton(device.page, 'Notify me').waitFor();

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../config/constants';
-import { getSearchText } from '../utils/chargerSearch';
+import { getSearchFields } from '../utils/chargerSearch';
 import { sortNaturally } from '../utils/text';
 
 const MAX_LIST_AGE_MS = HOUR_MS;
@@ -14,7 +14,7 @@ export function prepareChargerList({ takenAt, chargers }) {
     listFetchedAt: Date.now(),
     chargers: sortNaturally(chargers, charger => charger.name).map(charger => ({
       ...charger,
-      searchText: getSearchText(charger),
+      searchFields: getSearchFields(charger),
     })),
   };
 }

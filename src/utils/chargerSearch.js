@@ -3,33 +3,23 @@ import { getFreeCount } from './charger';
 import { sortByDistance } from './distance';
 import { includesAllWords, normalizeText, splitIntoWords } from './text';
 
-const FIELD_SEPARATOR = '\n';
-
-export function getSearchText({ name, aliases = [], address, district, region, operator }) {
-  return normalizeText(
-    [name, ...aliases, address, district, region, operator].join(FIELD_SEPARATOR),
-  );
-}
-
-// The words must share one field: "Jurong West" is not Jurong East in the West region.
-// The first test rejects most chargers without splitting their text.
-const matchesWords = ({ searchText }, words) =>
-  includesAllWords(searchText, words) &&
-  (words.length < 2 ||
-    searchText.split(FIELD_SEPARATOR).some(field => includesAllWords(field, words)));
+export const getSearchFields = ({ name, aliases = [], address, district, region, operator }) =>
+  [name, ...aliases, address, district, region, operator].map(normalizeText);
 
 const matchesSelection = (selectedValues, value) =>
   selectedValues.length === 0 || selectedValues.includes(value);
 
 export function filterChargers(chargers, { searchQuery, isDcOnly, regions, districts, operators }) {
   const words = splitIntoWords(searchQuery);
+  // The words must share one field: "Jurong West" is not Jurong East in the West region.
+  const matchesWords = field => includesAllWords(field, words);
   return chargers.filter(
     charger =>
       (!isDcOnly || charger.hasDC) &&
       matchesSelection(regions, charger.region) &&
       matchesSelection(districts, charger.district) &&
       matchesSelection(operators, charger.operator) &&
-      matchesWords(charger, words),
+      (words.length === 0 || charger.searchFields.some(matchesWords)),
   );
 }
 

@@ -8,8 +8,15 @@ export const splitIntoWords = text =>
     .split(/[\s,]+/)
     .filter(Boolean);
 
-export const includesAllWords = (normalizedText, words) =>
-  words.every(word => normalizedText.includes(word));
+// An indexed loop, because this runs for every field of every charger on each keystroke.
+export function includesAllWords(normalizedText, words) {
+  for (let index = 0; index < words.length; index++) {
+    if (!normalizedText.includes(words[index])) {
+      return false;
+    }
+  }
+  return true;
+}
 
 // Zero-padded keys, because Intl.Collator on Android crosses into Java for every comparison.
 const getNaturalSortKey = text =>

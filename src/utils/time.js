@@ -40,3 +40,13 @@ export function formatDaysAgo(time, now) {
     .diff(toSingaporeTime(time).startOf('day'), 'day');
   return ['today', 'yesterday'][Math.max(dayCount, 0)] ?? `${dayCount} days ago`;
 }
+
+export const formatHour = (hour, minutes = '00') => `${String(hour).padStart(2, '0')}:${minutes}`;
+
+export const formatBucket = bucket => formatHour(Math.floor(bucket / 2), bucket % 2 ? '30' : '00');
+
+/** "06:00, 07:00 and 23:00". */
+export function formatHours(hours) {
+  const times = hours.map(hour => formatHour(hour));
+  return `${times.slice(0, -1).join(', ')} and ${times.at(-1)}`;
+}

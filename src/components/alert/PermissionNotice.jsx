@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../../config/theme';
 import { useRuntime } from '../../hooks/useRuntime';
-import { TextButton } from '../common/ActionButton';
 import { Notice } from '../common/Notice';
+import { TextButton } from '../common/TextButton';
 
 const NOTICES_BY_PERMISSION = {
   notifications: {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../config/theme';
-import { SurfaceCard } from '../common/SectionCard';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { SurfaceCard } from '../common/SurfaceCard';
 import { STATUS_TILE_SIZE } from './StatusTile';
 
 export function ChargerListSkeleton({ rowCount = 6 }) {

@@ -6,7 +6,7 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { selectIsStarred } from '../../store/favouritesSlice';
 import { Glyph } from '../common/Glyph';
-import { SurfaceCard } from '../common/SectionCard';
+import { SurfaceCard } from '../common/SurfaceCard';
 import { Tag } from '../common/Tag';
 import { Caption, ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';

@@ -16,8 +16,8 @@ import { formatQuantity } from '../../utils/format';
 import { sortNaturally } from '../../utils/text';
 import { ActionButton } from '../common/ActionButton';
 import { ChoiceChip } from '../common/ChoiceChip';
-import { SurfaceCard } from '../common/SectionCard';
 import { Sheet } from '../common/Sheet';
+import { SurfaceCard } from '../common/SurfaceCard';
 import { ThemedText } from '../common/ThemedText';
 import { ToggleRow } from '../common/ToggleRow';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { formatHour } from '../../utils/patterns';
+import { formatHour } from '../../utils/time';
 import { Caption } from '../common/ThemedText';
 
 export function AxisLabel({ style, ...textProps }) {

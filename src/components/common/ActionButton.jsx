@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../config/theme';
+import { RADIUS } from '../../config/theme';
 import { Glyph } from './Glyph';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
@@ -24,18 +24,6 @@ export function ActionButton({ label, icon, tone = 'primary', isBusy, disabled, 
   );
 }
 
-/** A text-only action. Its margins cancel its touch padding, so that it aligns as text does. */
-export function TextButton({ label, color, style, ...props }) {
-  const { colors } = useTheme();
-  return (
-    <Touchable style={[styles.textButton, style]} {...props}>
-      <ThemedText variant="labelLarge" style={{ color: color ?? colors.primary }}>
-        {label}
-      </ThemedText>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   button: {
     minHeight: 48,
@@ -48,12 +36,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  textButton: {
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: 8,
-    marginHorizontal: -8,
-    marginVertical: -10,
-  },
 });

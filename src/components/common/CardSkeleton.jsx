@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { SurfaceCard } from './SectionCard';
 import { Skeleton, SkeletonBlock } from './Skeleton';
+import { SurfaceCard } from './SurfaceCard';
 
 /** Stands in for SectionCards whose bodies are `bodyHeight` tall. */
 export function CardSkeleton({ bodyHeight, cardCount = 1 }) {

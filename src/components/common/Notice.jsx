@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../config/theme';
-import { TextButton } from './ActionButton';
 import { Glyph } from './Glyph';
+import { TextButton } from './TextButton';
 import { ThemedText } from './ThemedText';
 
 /** An inline banner. The optional `action` is `{ label, onPress }`. */

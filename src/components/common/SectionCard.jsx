@@ -1,17 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
-import { RADIUS } from '../../config/theme';
+import { SurfaceCard } from './SurfaceCard';
 import { Caption, ThemedText } from './ThemedText';
-
-export function SurfaceCard({ style, ...viewProps }) {
-  const { colors, shadows } = useTheme();
-  return (
-    <View
-      style={[styles.card, shadows.card, { backgroundColor: colors.surface }, style]}
-      {...viewProps}
-    />
-  );
-}
 
 /** A card with a heading. `accessory` sits at the heading's right. Rows bring their own padding. */
 export function SectionCard({ title, subtitle, accessory, hasRows, children }) {
@@ -32,7 +21,6 @@ export function SectionCard({ title, subtitle, accessory, hasRows, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14, borderRadius: RADIUS.card },
   section: { paddingVertical: 14 },
   sectionWithRows: { paddingBottom: 2 },
   heading: { gap: 2, marginBottom: 10 },

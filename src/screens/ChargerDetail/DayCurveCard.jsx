@@ -10,12 +10,11 @@ import { ThemedText } from '../../components/common/ThemedText';
 import { useNow } from '../../hooks/useNow';
 import {
   compareWithUsual,
-  formatBucket,
-  formatHours,
   formatOccupancy,
   getPatternSlot,
   WEEKDAY_NAMES,
 } from '../../utils/patterns';
+import { formatBucket, formatHours } from '../../utils/time';
 
 const CHART_HEIGHT = 92;
 

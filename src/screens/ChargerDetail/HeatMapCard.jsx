@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { HeatLegend, HeatMap } from '../../components/chart/HeatMap';
 import { SectionCard } from '../../components/common/SectionCard';
 import { Tag } from '../../components/common/Tag';
-import { formatHour, formatHours, formatOccupancy, WEEKDAY_NAMES } from '../../utils/patterns';
+import { formatOccupancy, WEEKDAY_NAMES } from '../../utils/patterns';
+import { formatHour, formatHours } from '../../utils/time';
 
 // The heat map's first row is Monday, which is weekday 1.
 const getWeekdayName = row => WEEKDAY_NAMES[row + 1];

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TextButton } from '../../components/common/ActionButton';
+import { TextButton } from '../../components/common/TextButton';
 import { Caption } from '../../components/common/ThemedText';
 import { formatCount } from '../../utils/format';
 import { ChargerLinkRow } from './ChargerRows';

@@ -1,16 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { RefreshControl, ScrollView } from 'react-native';
 import { CardSkeleton } from '../../components/common/CardSkeleton';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { QueryNotice } from '../../components/common/QueryNotice';
-import { CARD_STACK_STYLE } from '../../components/layout/ScreenView';
+import { CARD_STACK_STYLE } from '../../components/layout/listStyles';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useRuntime } from '../../hooks/useRuntime';
-
-export function useNetwork() {
-  const { queries } = useRuntime();
-  return useQuery(queries.network());
-}
+import { useNetwork } from './useNetwork';
 
 /** The scrolling body of both Network screens. `renderCards(network)` runs once there is data. */
 export function NetworkContent({ renderCards }) {

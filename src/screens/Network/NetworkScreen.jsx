@@ -1,11 +1,12 @@
-import { TextButton } from '../../components/common/ActionButton';
 import { SectionCard } from '../../components/common/SectionCard';
+import { TextButton } from '../../components/common/TextButton';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenView } from '../../components/layout/ScreenView';
 import { NationalTotals } from './NationalTotals';
-import { NetworkContent, useNetwork } from './NetworkContent';
+import { NetworkContent } from './NetworkContent';
 import { NETWORK_SECTIONS } from './networkSections';
 import { SectionRows } from './SectionRows';
+import { useNetwork } from './useNetwork';
 
 const PREVIEW_ROW_COUNT = 3;
 

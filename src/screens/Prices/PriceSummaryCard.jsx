@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from '../../components/chart/BarChart';
 import { ChartTooltip } from '../../components/chart/ChartTooltip';
-import { SurfaceCard } from '../../components/common/SectionCard';
+import { SurfaceCard } from '../../components/common/SurfaceCard';
 import { Caption, ThemedText } from '../../components/common/ThemedText';
 import { formatPrice, formatPriceRange, formatQuantity } from '../../utils/format';
 

@@ -1,0 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
+import { useRuntime } from '../../hooks/useRuntime';
+
+export function useNetwork() {
+  const { queries } = useRuntime();
+  return useQuery(queries.network());
+}

@@ -45,6 +45,31 @@ func TestWritesAndUncachedReadsGet503WithoutPostgreSQL(t *testing.T) {
 	}
 }
 
+func TestWriteGets503WhilePostgreSQLIsUnresponsive(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t, nil)
+	r := d.startReplica(config.RoleAPI)
+	accessToken := r.client.RegisterInstall(testenv.NewRegistration())
+
+	d.databaseProxy.Stall()
+
+	body := testenv.DecodeJSON[oapi.Error](t, r.requestNotifyFree(accessToken), http.StatusServiceUnavailable)
+	assert.Equal(t, oapi.ErrorCodeUnavailable, body.Code)
+}
+
+func TestListsAreServedWhilePostgreSQLIsUnresponsive(t *testing.T) {
+	d := newDeployment(t, nil)
+	d.startReplica(config.RoleWorker)
+	r := d.startReplica(config.RoleAPI)
+	r.getLiveStatus(t)
+
+	d.databaseProxy.Stall()
+	defer d.databaseProxy.Disable()
+	d.clock.Advance(time.Minute)
+
+	assert.Equal(t, firstSlot.UTC(), r.getLiveStatus(t).TakenAt)
+}
+
 func TestReplicaIsAliveButNotReadyWithoutPostgreSQL(t *testing.T) {
 	d := newDeployment(t, nil)
 	r := d.startReplica(config.RoleAPI)

@@ -2,10 +2,14 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -15,20 +19,26 @@ import (
 	"kosong/migrations"
 )
 
-const maxConnectionCount = 10
+const (
+	maxConnectionCount = 10
+	// The pool connects in the background without a deadline, so attempts on an unresponsive server would fill it permanently.
+	defaultConnectTimeout = 5 * time.Second
+)
 
 // Open connects to the database at url. GORM's logger is off because it prints bound values.
 func Open(url string) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(url), &gorm.Config{Logger: logger.Discard, SkipDefaultTransaction: true})
+	settings, err := pgx.ParseConfig(url)
 	if err != nil {
-		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	pool, err := db.DB()
-	if err != nil {
-		return nil, fmt.Errorf("get connection pool: %w", err)
-	}
+	settings.ConnectTimeout = cmp.Or(settings.ConnectTimeout, defaultConnectTimeout)
+	pool := stdlib.OpenDB(*settings)
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{Logger: logger.Discard, SkipDefaultTransaction: true})
+	if err != nil {
+		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
+	}
 	return db, nil
 }
 

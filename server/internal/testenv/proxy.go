@@ -5,7 +5,7 @@ import (
 	"io"
 	"net"
 	"net/url"
-	"sync"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -17,10 +17,16 @@ type Proxy struct {
 	URL string
 
 	targetAddress string
-	mutex         sync.Mutex
-	// connectionsContext ends when the proxy is disabled.
-	connectionsContext context.Context
-	closeConnections   context.CancelFunc
+	// ctx ends with the test.
+	ctx   context.Context
+	group atomic.Pointer[connectionGroup]
+}
+
+// connectionGroup holds the state of the connections accepted since one call of Enable.
+type connectionGroup struct {
+	ctx              context.Context
+	closeConnections context.CancelFunc
+	isStalled        atomic.Bool
 }
 
 // StartProxy starts a proxy on loopback for the host and port of targetURL.
@@ -30,11 +36,12 @@ func StartProxy(t testing.TB, targetURL string) *Proxy {
 	require.NoError(t, err)
 	require.NotEmpty(t, location.Port(), "targetURL must have a host and a port")
 	listener := Listen(t)
-	proxy := &Proxy{targetAddress: location.Host}
+	ctx, cancel := context.WithCancel(context.Background())
+	t.Cleanup(cancel)
+	proxy := &Proxy{targetAddress: location.Host, ctx: ctx}
 	location.Host = listener.Addr().String()
 	proxy.URL = location.String()
 	proxy.Enable()
-	t.Cleanup(proxy.Disable)
 
 	go func() {
 		for {
@@ -50,23 +57,25 @@ func StartProxy(t testing.TB, targetURL string) *Proxy {
 
 // Disable closes the open connections, and closes new ones until Enable is called.
 func (p *Proxy) Disable() {
-	p.mutex.Lock()
-	defer p.mutex.Unlock()
-	p.closeConnections()
+	p.group.Load().closeConnections()
 }
 
-// Enable makes a disabled proxy forward new connections.
+// Stall discards the data of the open connections, and of new ones until Enable is called, without closing them.
+func (p *Proxy) Stall() {
+	p.group.Load().isStalled.Store(true)
+}
+
+// Enable makes the proxy forward new connections. Stalled connections stay stalled, as after a failover.
 func (p *Proxy) Enable() {
-	p.mutex.Lock()
-	defer p.mutex.Unlock()
-	p.connectionsContext, p.closeConnections = context.WithCancel(context.Background())
+	group := &connectionGroup{}
+	group.ctx, group.closeConnections = context.WithCancel(p.ctx)
+	p.group.Store(group)
 }
 
 func (p *Proxy) forwardConnection(client net.Conn) {
 	defer client.Close()
-	p.mutex.Lock()
-	ctx, cancel := context.WithCancel(p.connectionsContext)
-	p.mutex.Unlock()
+	group := p.group.Load()
+	ctx, cancel := context.WithCancel(group.ctx)
 	defer cancel()
 
 	target, err := new(net.Dialer).DialContext(ctx, "tcp", p.targetAddress)
@@ -76,22 +85,25 @@ func (p *Proxy) forwardConnection(client net.Conn) {
 	defer target.Close()
 	copyStream := func(destination, source net.Conn) {
 		defer cancel()
-		_, _ = io.Copy(contextWriter{ctx, destination}, source)
+		_, _ = io.Copy(groupWriter{group, destination}, source)
 	}
 	go copyStream(target, client)
 	go copyStream(client, target)
 	<-ctx.Done()
 }
 
-// contextWriter fails as soon as ctx ends, so that no byte passes after Disable returns.
-type contextWriter struct {
-	ctx    context.Context
+// groupWriter checks the group at each write, so that no byte passes after Disable or Stall returns.
+type groupWriter struct {
+	group  *connectionGroup
 	writer io.Writer
 }
 
-func (w contextWriter) Write(data []byte) (int, error) {
-	if err := w.ctx.Err(); err != nil {
+func (w groupWriter) Write(data []byte) (int, error) {
+	if err := w.group.ctx.Err(); err != nil {
 		return 0, err
+	}
+	if w.group.isStalled.Load() {
+		return len(data), nil
 	}
 	return w.writer.Write(data)
 }

@@ -5,8 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"time"
-
-	"github.com/caarlos0/env/v11"
 )
 
 // SlotDuration is the interval at which LTA publishes a feed file. It is not a setting.
@@ -79,11 +77,8 @@ func Load(environment map[string]string, role Role) (Config, error) {
 		return Config{}, fmt.Errorf("role must be all, api or worker, got %q", role)
 	}
 	settings, err := parseEnvironment[Config](environment)
-	if err != nil {
-		return Config{}, err
-	}
 	settings.Role = role
-	return settings, settings.validate()
+	return settings, errors.Join(err, settings.validate())
 }
 
 // LoadDatabase returns only the database settings.
@@ -96,8 +91,4 @@ func LoadDatabase(environment map[string]string) (Database, error) {
 func LoadS3(environment map[string]string) (S3, error) {
 	settings, err := parseEnvironment[S3](environment)
 	return settings, errors.Join(err, settings.validate())
-}
-
-func parseEnvironment[T any](environment map[string]string) (T, error) {
-	return env.ParseAsWithOptions[T](env.Options{Environment: environment})
 }

@@ -47,13 +47,21 @@ func TestErrorListsEveryMissingSetting(t *testing.T) {
 	assert.EqualError(t, err, "DATABASE_URL is required\nJWT_SECRET must have at least 32 bytes, got 0\nLTA_ACCOUNT_KEY is required")
 }
 
+func TestUnparsableSettingDoesNotHideOtherErrors(t *testing.T) {
+	_, err := Load(buildEnvironment(map[string]string{"TRUSTED_PROXIES": "nginx", "LTA_ACCOUNT_KEY": ""}), RoleAll)
+
+	assert.EqualError(t, err, "TRUSTED_PROXIES must list IP addresses or CIDR ranges, got \"nginx\"\nLTA_ACCOUNT_KEY is required")
+}
+
 func TestInvalidSettingIsNamed(t *testing.T) {
 	tests := []struct{ name, value, expectedMessage string }{
 		{"HTTP_ADDR", "8080", `HTTP_ADDR must be host:port, got "8080"`},
+		{"DATABASE_URL", "kosong:secret@127.0.0.1/kosong?sslmode=disable", "DATABASE_URL must start with postgres://"},
 		{"METRICS_ADDR", "localhost", "METRICS_ADDR must be host:port"},
 		{"REDIS_URL", "127.0.0.1:6379", "REDIS_URL must be a URL"},
 		{"MAX_SOCKETS_PER_ADDRESS", "0", "MAX_SOCKETS_PER_ADDRESS must be positive"},
 		{"MAX_SOCKET_COUNT", "0", "MAX_SOCKET_COUNT must be positive"},
+		{"MAX_SOCKET_COUNT", "10k", `MAX_SOCKET_COUNT must be an integer`},
 		{"TRUSTED_PROXIES", "10.0.0.0/8,nginx", `TRUSTED_PROXIES must list IP addresses or CIDR ranges, got "nginx"`},
 		{"LTA_BATCH_URL", "EVCBatch", "LTA_BATCH_URL must be a URL"},
 		{"SMTP_URL", "smtp://127.0.0.1:25", "MAIL_FROM is required\nPUBLIC_URL must be a URL"},

@@ -19,7 +19,7 @@ func (l *ProxyList) UnmarshalText(text []byte) error {
 		}
 		prefix, err := netip.ParsePrefix(entry)
 		if err != nil {
-			return fmt.Errorf("TRUSTED_PROXIES must list IP addresses or CIDR ranges, got %q", entry)
+			return fmt.Errorf("must list IP addresses or CIDR ranges, got %q", entry)
 		}
 		*l = append(*l, prefix)
 	}

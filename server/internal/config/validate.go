@@ -37,12 +37,6 @@ func (c Config) validateAPI() error {
 	if len(c.JWTSecret) < minJWTSecretLength {
 		problems = append(problems, fmt.Errorf("JWT_SECRET must have at least %d bytes, got %d", minJWTSecretLength, len(c.JWTSecret)))
 	}
-	if c.MaxSocketCount < 1 {
-		problems = append(problems, fmt.Errorf("MAX_SOCKET_COUNT must be positive, got %d", c.MaxSocketCount))
-	}
-	if c.MaxSocketsPerAddress < 1 {
-		problems = append(problems, fmt.Errorf("MAX_SOCKETS_PER_ADDRESS must be positive, got %d", c.MaxSocketsPerAddress))
-	}
 	return errors.Join(problems...)
 }
 
@@ -58,6 +52,11 @@ func (c Config) validateWorker() error {
 }
 
 func (d Database) validate() error {
+	// pgx reads other text as keyword=value pairs, and the server's error would then quote the password.
+	scheme, _, _ := strings.Cut(d.DatabaseURL, "://")
+	if d.DatabaseURL != "" && scheme != "postgres" && scheme != "postgresql" {
+		return errors.New("DATABASE_URL must start with postgres:// or postgresql://")
+	}
 	return requireValue("DATABASE_URL", d.DatabaseURL)
 }
 

@@ -14,23 +14,30 @@ import (
 
 // publicResponse is a JSON body that is the same for every client, ready to send.
 type publicResponse struct {
-	plain   []byte
+	plain []byte
+	// gzipped is nil for a response that is sent once, so that a 304 costs no compression.
 	gzipped []byte
 	// etag is weak because both encodings share it.
 	etag string
 }
 
-func encodePublicResponse(body any, compressionLevel int) (publicResponse, error) {
+func encodePublicResponse(body any) (publicResponse, error) {
 	plain, err := json.Marshal(body)
 	if err != nil {
 		return publicResponse{}, fmt.Errorf("encode %T: %w", body, err)
 	}
 	hash := sha256.Sum256(plain)
-	return publicResponse{
-		plain:   plain,
-		gzipped: fasthttp.AppendGzipBytesLevel(nil, plain, compressionLevel),
-		etag:    fmt.Sprintf(`W/"%x"`, hash[:12]),
-	}, nil
+	return publicResponse{plain: plain, etag: fmt.Sprintf(`W/"%x"`, hash[:12])}, nil
+}
+
+// precompressPublicResponse encodes a body that is sent many times.
+func precompressPublicResponse(body any) (publicResponse, error) {
+	response, err := encodePublicResponse(body)
+	if err != nil {
+		return publicResponse{}, err
+	}
+	response.gzipped = fasthttp.AppendGzipBytesLevel(nil, response.plain, fasthttp.CompressBestCompression)
+	return response, nil
 }
 
 // send lets a CDN reuse the response for sharedMaxAge. Phones always revalidate.
@@ -47,7 +54,10 @@ func (r publicResponse) send(c *fiber.Ctx, sharedMaxAge time.Duration) error {
 		return c.Send(r.plain)
 	}
 	c.Set(fiber.HeaderContentEncoding, "gzip")
-	return c.Send(r.gzipped)
+	if r.gzipped != nil {
+		return c.Send(r.gzipped)
+	}
+	return c.Send(fasthttp.AppendGzipBytesLevel(nil, r.plain, fasthttp.CompressBestSpeed))
 }
 
 // sendPublicJSON sends a body that can change at any time, so a CDN revalidates it.
@@ -56,7 +66,7 @@ func sendPublicJSON(c *fiber.Ctx, body any) error {
 }
 
 func sendCacheableJSON(c *fiber.Ctx, body any, sharedMaxAge time.Duration) error {
-	response, err := encodePublicResponse(body, fasthttp.CompressBestSpeed)
+	response, err := encodePublicResponse(body)
 	if err != nil {
 		return err
 	}

@@ -10,7 +10,6 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/jonboulle/clockwork"
-	"github.com/valyala/fasthttp"
 	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
@@ -132,9 +131,9 @@ func buildSnapshotResponses(ctx context.Context, db *gorm.DB) (*snapshotResponse
 		return nil, err
 	}
 
-	chargers, chargersErr := encodePublicResponse(convertChargerList(list), fasthttp.CompressBestCompression)
-	liveStatus, liveStatusErr := encodePublicResponse(convertLiveStatusList(list), fasthttp.CompressBestCompression)
-	networkResponse, networkErr := encodePublicResponse(convertNetwork(summary), fasthttp.CompressBestCompression)
+	chargers, chargersErr := precompressPublicResponse(convertChargerList(list))
+	liveStatus, liveStatusErr := precompressPublicResponse(convertLiveStatusList(list))
+	networkResponse, networkErr := precompressPublicResponse(convertNetwork(summary))
 	responses := &snapshotResponses{takenAt: list.TakenAt, chargers: chargers, liveStatus: liveStatus, network: networkResponse}
 	return responses, errors.Join(chargersErr, liveStatusErr, networkErr)
 }

@@ -2,41 +2,52 @@ package pattern
 
 import (
 	"context"
+	"database/sql"
 	"encoding/binary"
+	"errors"
 	"fmt"
 	"slices"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"kosong/internal/charger"
 )
 
 // Get returns the patterns of the connectors that current selects, or charger.ErrNotFound.
 func Get(ctx context.Context, db *gorm.DB, chargerID string, current charger.Current) (Patterns, error) {
-	var numbers []int32
-	if err := db.WithContext(ctx).Table("chargers").Where("id = ?", chargerID).Pluck("number", &numbers).Error; err != nil {
-		return Patterns{}, fmt.Errorf("get number of charger %q: %w", chargerID, err)
-	}
-	if len(numbers) == 0 {
+	weeks, err := readWeeks(ctx, db, gorm.Expr("SELECT number FROM chargers WHERE id = ?", chargerID))
+	if errors.Is(err, sql.ErrNoRows) {
 		return Patterns{}, charger.ErrNotFound
 	}
-	weeks, err := GetWeeks(ctx, db, numbers[0])
 	if err != nil {
-		return Patterns{}, err
+		return Patterns{}, fmt.Errorf("get occupancy sums of charger %q: %w", chargerID, err)
 	}
 	return buildPatterns(weeks.GetWeek(current)), nil
 }
 
 // GetWeeks returns a charger's sums over Window. They are all zero for a charger without samples.
 func GetWeeks(ctx context.Context, db *gorm.DB, chargerNumber int32) (*Weeks, error) {
-	blockIndex, byteOffset := locateCharger(chargerNumber)
-	// One value of 336 records, each a period and its sums, is read in a fraction of the time of 336 rows.
-	var records []byte
-	err := db.WithContext(ctx).Raw(
-		"SELECT string_agg(int2send(period) || substr(sums, ? + 1, ?), '') FROM occupancy_sums WHERE block_index = ? AND period < ?",
-		byteOffset, chargerByteCount, blockIndex, recentPeriod).Row().Scan(&records)
+	weeks, err := readWeeks(ctx, db, gorm.Expr("SELECT ?::integer AS number", chargerNumber))
 	if err != nil {
 		return nil, fmt.Errorf("get occupancy sums of charger number %d: %w", chargerNumber, err)
+	}
+	return weeks, nil
+}
+
+// weeksQuery repeats locateCharger's arithmetic, so that finding the number needs no round trip of its own.
+// One value of 336 records, each a period and its sums, is read in a fraction of the time of 336 rows.
+var weeksQuery = fmt.Sprintf(`
+	SELECT (
+		SELECT string_agg(int2send(period) || substr(sums, mod(number, %[1]d) * %[2]d + 1, %[2]d), '')
+		FROM occupancy_sums WHERE block_index = number / %[1]d AND period < %[3]d
+	) FROM (?) AS charger`, blockSize, chargerByteCount, recentPeriod)
+
+// readWeeks returns sql.ErrNoRows if numberQuery selects no row.
+func readWeeks(ctx context.Context, db *gorm.DB, numberQuery clause.Expr) (*Weeks, error) {
+	var records []byte
+	if err := db.WithContext(ctx).Raw(weeksQuery, numberQuery).Row().Scan(&records); err != nil {
+		return nil, err
 	}
 	const periodByteCount = 2
 	var weeks Weeks

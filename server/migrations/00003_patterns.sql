@@ -1,7 +1,7 @@
 -- +goose Up
 -- A row holds the occupancy sums of a block of consecutive charger numbers, so a poll rewrites few rows
--- and a charger's week is one index range. A poll rewrites every row of a page: the fill factor leaves room
--- for heap-only updates, which reuse that room without a vacuum.
+-- and a charger's week is one index range. The fill factor leaves room for heap-only updates,
+-- which keep a row on its page and reuse that room without a vacuum.
 CREATE TABLE occupancy_sums (
     block_index integer NOT NULL,
     -- 0 to 335 is weekday * 48 + bucket over 8 weeks; 336 is the last 7 days as a whole.

@@ -98,6 +98,9 @@ func savePeriod(ctx context.Context, db *gorm.DB, key period, sums periodSums) e
 	for index, blockIndex := range blockIndexes {
 		blocks[index] = sums[blockIndex]
 	}
+	if err := insertMissingBlocks(ctx, db, blockIndexes); err != nil {
+		return err
+	}
 	err := db.WithContext(ctx).Exec(`
 		INSERT INTO occupancy_sums (period, block_index, sums)
 		SELECT $1, * FROM unnest($2::integer[], $3::bytea[])
@@ -107,6 +110,22 @@ func savePeriod(ctx context.Context, db *gorm.DB, key period, sums periodSums) e
 		return fmt.Errorf("save occupancy sums of period %d: %w", key, err)
 	}
 	return saveNationalSums(ctx, db, key, sums)
+}
+
+// insertMissingBlocks inserts the zero sums of all periods of each new block at once. Its rows are then adjacent,
+// so a charger's week is read from a fifth of the pages that it would span if each poll appended its own period.
+func insertMissingBlocks(ctx context.Context, db *gorm.DB, blockIndexes []int32) error {
+	err := db.WithContext(ctx).Exec(`
+		INSERT INTO occupancy_sums (block_index, period, sums)
+		SELECT block_index, generate_series(0, $2::integer), $3 FROM (
+			SELECT unnest($1::integer[])
+			EXCEPT SELECT block_index FROM occupancy_sums WHERE period = $2
+		) AS missing (block_index)`,
+		blockIndexes, int32(recentPeriod), make([]byte, blockSize*chargerByteCount)).Error
+	if err != nil {
+		return fmt.Errorf("insert missing blocks of occupancy sums: %w", err)
+	}
+	return nil
 }
 
 func saveNationalSums(ctx context.Context, db *gorm.DB, key period, sums periodSums) error {

@@ -13,8 +13,9 @@ export function prepareChargerList({ takenAt, chargers }) {
     takenAt,
     listFetchedAt: Date.now(),
     chargers: sortNaturally(chargers, charger => charger.name).map(charger => ({
-      ...charger,
+      // Before the spread: a field added after it gives each object its own shape in V8.
       searchFields: getSearchFields(charger),
+      ...charger,
     })),
   };
 }

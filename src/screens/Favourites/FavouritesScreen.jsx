@@ -17,7 +17,7 @@ import { useOpenCharger } from '../../hooks/useOpenCharger';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { selectPosition } from '../../store/deviceSlice';
 import { selectFavourites } from '../../store/favouritesSlice';
-import { getCounts, getSelectableCurrent } from '../../utils/charger';
+import { getFreeCount, getSelectableCurrent } from '../../utils/charger';
 import { formatFreeChargerCount, joinDetails } from '../../utils/format';
 import { FavouriteAlerts } from './FavouriteAlerts';
 import { UnlistedFavouriteCard } from './UnlistedFavouriteCard';
@@ -46,7 +46,7 @@ function getSubtitle(listed, { time, staleTime }) {
     return 'Your chargers, at a glance';
   }
   const freeCount = listed.filter(
-    ({ charger, current }) => getCounts(charger.liveStatus, current).free > 0,
+    ({ charger, current }) => getFreeCount(charger, current) > 0,
   ).length;
   return joinDetails(formatFreeChargerCount(freeCount, listed.length), time);
 }

@@ -19,7 +19,7 @@ import { listPricedChargers, NEARBY_RADIUS_METERS } from '../../utils/prices';
 import { DistrictPicker } from './DistrictPicker';
 import { PriceRanking } from './PriceRanking';
 
-const CURRENT_OPTIONS = [
+const SINGLE_CURRENT_OPTIONS = [
   { value: 'AC', label: 'AC' },
   { value: 'DC', label: 'DC fast' },
 ];
@@ -53,7 +53,7 @@ export function PricesScreen() {
         <SegmentedControl
           isOnHeader
           label="Connector type"
-          options={CURRENT_OPTIONS}
+          options={SINGLE_CURRENT_OPTIONS}
           value={current}
           onChange={setCurrent}
         />
